@@ -1,0 +1,59 @@
+"""The dev API: `python -m dev.api`."""
+
+import argparse
+import asyncio
+import os
+
+import uvicorn
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+
+from dev.databases import drop_database, prepare_database
+from dev.environment import (
+    create_dev_settings,
+    create_stand_ins,
+    get_api_port,
+    get_database_url,
+    get_state_directory,
+)
+from dev.routes import create_dev_router
+from rondo.main import create_app
+
+
+def create_dev_app(database_url: str) -> FastAPI:
+    stand_ins = create_stand_ins(get_state_directory(database_url))
+    app = create_app(create_dev_settings(database_url), stand_ins)
+    app.include_router(create_dev_router(stand_ins))
+    # The browser preview is served from another port.
+    app.add_middleware(
+        CORSMiddleware,
+        allow_origin_regex=r"http://(localhost|127\.0\.0\.1):\d+",
+        allow_methods=["*"],
+        allow_headers=["*"],
+        expose_headers=["*"],
+    )
+    return app
+
+
+async def prepare_data(database_url: str, arguments: argparse.Namespace) -> None:
+    if arguments.reset:
+        await drop_database(database_url)
+    await prepare_database(database_url)
+
+
+def main() -> None:
+    parser = argparse.ArgumentParser(description=__doc__)
+    parser.add_argument("--reset", action="store_true", help="drop the database first")
+    parser.add_argument("--no-seed", action="store_true", help="leave an empty database empty")
+    database_url = get_database_url()
+    asyncio.run(prepare_data(database_url, parser.parse_args()))
+    uvicorn.run(
+        create_dev_app(database_url),
+        host=os.environ.get("API_HOST", "127.0.0.1"),
+        port=get_api_port(),
+        access_log=False,
+    )
+
+
+if __name__ == "__main__":
+    main()

@@ -1,0 +1,782 @@
+"""Create the initial schema"""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "queued_emails",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("recipient", sa.Text(), nullable=False),
+        sa.Column(
+            "locale",
+            sa.Enum("en", "fr", "de", "es", "pt", name="locale", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_queued_emails")),
+    )
+    op.create_index(
+        op.f("ix_queued_emails_next_attempt_at"), "queued_emails", ["next_attempt_at"], unique=False
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("client", "coach", name="role", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "locale",
+            sa.Enum("en", "fr", "de", "es", "pt", name="locale", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("password_hash", sa.Text(), nullable=True),
+        sa.Column("email_verified_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("photo_key", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint("email = lower(email)", name=op.f("ck_users_email_lower_case")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+    )
+    op.create_index(op.f("ix_users_email"), "users", ["email"], unique=False)
+    op.create_index(
+        "uq_users_account_email",
+        "users",
+        ["email"],
+        unique=True,
+        postgresql_where=sa.text("password_hash IS NOT NULL"),
+    )
+    op.create_table(
+        "auth_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_auth_sessions_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
+    )
+    op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "studios",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("join_code", sa.Text(), nullable=False),
+        sa.Column("timezone", sa.Text(), nullable=False),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("photo_key", sa.Text(), nullable=True),
+        sa.Column("legal_name", sa.Text(), nullable=False),
+        sa.Column("tax_number", sa.Text(), nullable=False),
+        sa.Column("vat_basis_points", sa.Integer(), nullable=False),
+        sa.Column("vat_exemption_text", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "vat_basis_points BETWEEN 0 AND 10000", name=op.f("ck_studios_vat_range")
+        ),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_studios_owner_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_studios")),
+        sa.UniqueConstraint("join_code", name=op.f("uq_studios_join_code")),
+        sa.UniqueConstraint("owner_id", name=op.f("uq_studios_owner_id")),
+    )
+    op.create_table(
+        "categories",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("studio_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("color", sa.Text(), nullable=False),
+        sa.Column("order", sa.Integer(), nullable=False),
+        sa.Column("archived", sa.Boolean(), nullable=False),
+        sa.Column("photo_key", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["studio_id"], ["studios.id"], name=op.f("fk_categories_studio_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_categories")),
+    )
+    op.create_index(op.f("ix_categories_studio_id"), "categories", ["studio_id"], unique=False)
+    op.create_table(
+        "memberships",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("studio_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("joined_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["client_id"], ["users.id"], name=op.f("fk_memberships_client_id")),
+        sa.ForeignKeyConstraint(
+            ["studio_id"], ["studios.id"], name=op.f("fk_memberships_studio_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_memberships")),
+        sa.UniqueConstraint(
+            "studio_id", "client_id", name=op.f("uq_memberships_studio_id_client_id")
+        ),
+    )
+    op.create_index(op.f("ix_memberships_client_id"), "memberships", ["client_id"], unique=False)
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("studio_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "topic",
+            sa.Enum(
+                "class_changes",
+                "bookings",
+                "waitlist",
+                "credits",
+                "payments",
+                "coach_messages",
+                name="notificationtopic",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("message_key", sa.Text(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column(
+            "subject_kind",
+            sa.Enum(
+                "event",
+                "entitlement",
+                "purchase",
+                "subscription",
+                "payment_methods",
+                "client",
+                "direct_debits",
+                name="subjectkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("subject_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["studio_id"], ["studios.id"], name=op.f("fk_notifications_studio_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notifications_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(
+        op.f("ix_notifications_user_id_created_at"),
+        "notifications",
+        ["user_id", "created_at"],
+        unique=False,
+    )
+    op.create_table(
+        "payment_methods",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("studio_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum("card", "sepa", name="paymentmethodkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("provider_token", sa.Text(), nullable=False),
+        sa.Column("label", sa.Text(), nullable=False),
+        sa.Column("last4", sa.Text(), nullable=False),
+        sa.Column("exp_month", sa.Integer(), nullable=True),
+        sa.Column("exp_year", sa.Integer(), nullable=True),
+        sa.Column("is_default", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("disabled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("removed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["studio_id"], ["studios.id"], name=op.f("fk_payment_methods_studio_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_payment_methods_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payment_methods")),
+    )
+    op.create_index(
+        op.f("ix_payment_methods_user_id"), "payment_methods", ["user_id"], unique=False
+    )
+    op.create_index(
+        "uq_payment_methods_default",
+        "payment_methods",
+        ["user_id"],
+        unique=True,
+        postgresql_where=sa.text("is_default"),
+    )
+    op.create_table(
+        "products",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("studio_id", sa.Uuid(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("once_per_client", sa.Boolean(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "draft", "published", "archived", name="productstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "single", "pack", "subscription", name="producttype", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("price_cents", sa.Integer(), nullable=False),
+        sa.Column("credits", sa.Integer(), nullable=True),
+        sa.Column("validity_days", sa.Integer(), nullable=True),
+        sa.Column(
+            "billing_period",
+            sa.Enum("week", "month", name="billingperiod", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("category_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("min_commitment_periods", sa.Integer(), nullable=False),
+        sa.Column("weekly_booking_limit", sa.Integer(), nullable=True),
+        sa.Column("cancel_notice_days", sa.Integer(), nullable=False),
+        sa.Column("allows_client_pause", sa.Boolean(), nullable=False),
+        sa.CheckConstraint(
+            "price_cents BETWEEN 0 AND 10000000", name=op.f("ck_products_price_range")
+        ),
+        sa.ForeignKeyConstraint(["studio_id"], ["studios.id"], name=op.f("fk_products_studio_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_products")),
+    )
+    op.create_index(op.f("ix_products_studio_id"), "products", ["studio_id"], unique=False)
+    op.create_table(
+        "events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("studio_id", sa.Uuid(), nullable=False),
+        sa.Column("category_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("location", sa.Text(), nullable=False),
+        sa.Column("instructor_name", sa.Text(), nullable=True),
+        sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("duration_min", sa.Integer(), nullable=False),
+        sa.Column("capacity", sa.Integer(), nullable=False),
+        sa.Column("booked_count", sa.Integer(), nullable=False),
+        sa.Column("cutoff_hours", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("scheduled", "cancelled", name="eventstatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("series_id", sa.Uuid(), nullable=True),
+        sa.CheckConstraint(
+            "booked_count BETWEEN 0 AND capacity", name=op.f("ck_events_booked_count_range")
+        ),
+        sa.CheckConstraint("capacity BETWEEN 1 AND 200", name=op.f("ck_events_capacity_range")),
+        sa.ForeignKeyConstraint(
+            ["category_id"], ["categories.id"], name=op.f("fk_events_category_id")
+        ),
+        sa.ForeignKeyConstraint(["studio_id"], ["studios.id"], name=op.f("fk_events_studio_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_events")),
+    )
+    op.create_index(
+        op.f("ix_events_category_id_start_at"), "events", ["category_id", "start_at"], unique=False
+    )
+    op.create_index(op.f("ix_events_series_id"), "events", ["series_id"], unique=False)
+    op.create_index(
+        op.f("ix_events_studio_id_start_at"), "events", ["studio_id", "start_at"], unique=False
+    )
+    op.create_table(
+        "subscriptions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("studio_id", sa.Uuid(), nullable=False),
+        sa.Column("membership_id", sa.Uuid(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("payment_method_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "active",
+                "past_due",
+                "cancelling",
+                "cancelled",
+                "expired",
+                name="subscriptionstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("current_period_start", sa.Date(), nullable=False),
+        sa.Column("next_billing_date", sa.Date(), nullable=False),
+        sa.Column("commitment_ends_at", sa.Date(), nullable=False),
+        sa.Column("cancel_requested_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("ends_on", sa.Date(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "single", "pack", "subscription", name="producttype", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("price_cents", sa.Integer(), nullable=False),
+        sa.Column("credits", sa.Integer(), nullable=True),
+        sa.Column("validity_days", sa.Integer(), nullable=True),
+        sa.Column(
+            "billing_period",
+            sa.Enum("week", "month", name="billingperiod", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("category_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("min_commitment_periods", sa.Integer(), nullable=False),
+        sa.Column("weekly_booking_limit", sa.Integer(), nullable=True),
+        sa.Column("cancel_notice_days", sa.Integer(), nullable=False),
+        sa.Column("allows_client_pause", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["membership_id"], ["memberships.id"], name=op.f("fk_subscriptions_membership_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["payment_method_id"],
+            ["payment_methods.id"],
+            name=op.f("fk_subscriptions_payment_method_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["product_id"], ["products.id"], name=op.f("fk_subscriptions_product_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["studio_id"], ["studios.id"], name=op.f("fk_subscriptions_studio_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_subscriptions")),
+    )
+    op.create_index(
+        op.f("ix_subscriptions_membership_id"), "subscriptions", ["membership_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_subscriptions_payment_method_id"),
+        "subscriptions",
+        ["payment_method_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_subscriptions_studio_id"), "subscriptions", ["studio_id"], unique=False
+    )
+    op.create_index(
+        "uq_subscriptions_live_per_product",
+        "subscriptions",
+        ["membership_id", "product_id"],
+        unique=True,
+        postgresql_where=sa.text("status NOT IN ('cancelled', 'expired')"),
+    )
+    op.create_table(
+        "purchases",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("studio_id", sa.Uuid(), nullable=False),
+        sa.Column("membership_id", sa.Uuid(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("subscription_id", sa.Uuid(), nullable=True),
+        sa.Column("period_index", sa.Integer(), nullable=True),
+        sa.Column("amount_cents", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "paid",
+                "failed",
+                "refunded",
+                name="purchasestatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "payment_kind",
+            sa.Enum(
+                "card",
+                "sepa",
+                "cash",
+                "transfer",
+                "free",
+                name="paymentkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("payment_method_id", sa.Uuid(), nullable=True),
+        sa.Column("provider_tx_id", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("paid_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("refunded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("owed_since", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "single", "pack", "subscription", name="producttype", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("price_cents", sa.Integer(), nullable=False),
+        sa.Column("credits", sa.Integer(), nullable=True),
+        sa.Column("validity_days", sa.Integer(), nullable=True),
+        sa.Column(
+            "billing_period",
+            sa.Enum("week", "month", name="billingperiod", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("category_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("min_commitment_periods", sa.Integer(), nullable=False),
+        sa.Column("weekly_booking_limit", sa.Integer(), nullable=True),
+        sa.Column("cancel_notice_days", sa.Integer(), nullable=False),
+        sa.Column("allows_client_pause", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["membership_id"], ["memberships.id"], name=op.f("fk_purchases_membership_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["payment_method_id"],
+            ["payment_methods.id"],
+            name=op.f("fk_purchases_payment_method_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["product_id"], ["products.id"], name=op.f("fk_purchases_product_id")
+        ),
+        sa.ForeignKeyConstraint(["studio_id"], ["studios.id"], name=op.f("fk_purchases_studio_id")),
+        sa.ForeignKeyConstraint(
+            ["subscription_id"], ["subscriptions.id"], name=op.f("fk_purchases_subscription_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_purchases")),
+        sa.UniqueConstraint(
+            "subscription_id",
+            "period_index",
+            name=op.f("uq_purchases_subscription_id_period_index"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_purchases_membership_id_created_at"),
+        "purchases",
+        ["membership_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_purchases_owed",
+        "purchases",
+        ["studio_id"],
+        unique=False,
+        postgresql_where=sa.text("owed_since IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_purchases_product_id"), "purchases", ["product_id"], unique=False)
+    op.create_index(
+        op.f("ix_purchases_studio_id_paid_at"), "purchases", ["studio_id", "paid_at"], unique=False
+    )
+    op.create_table(
+        "subscription_pauses",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("subscription_id", sa.Uuid(), nullable=False),
+        sa.Column("first_day", sa.Date(), nullable=False),
+        sa.Column("last_day", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["subscription_id"],
+            ["subscriptions.id"],
+            name=op.f("fk_subscription_pauses_subscription_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_subscription_pauses")),
+    )
+    op.create_index(
+        op.f("ix_subscription_pauses_subscription_id"),
+        "subscription_pauses",
+        ["subscription_id"],
+        unique=False,
+    )
+    op.create_table(
+        "entitlements",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("membership_id", sa.Uuid(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=True),
+        sa.Column("purchase_id", sa.Uuid(), nullable=True),
+        sa.Column("subscription_id", sa.Uuid(), nullable=True),
+        sa.Column("period_index", sa.Integer(), nullable=True),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("category_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("credits_total", sa.Integer(), nullable=True),
+        sa.Column("credits_used", sa.Integer(), nullable=False),
+        sa.Column("valid_from", sa.Date(), nullable=False),
+        sa.Column("valid_until", sa.Date(), nullable=False),
+        sa.Column("revoked_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "credits_used >= 0 AND (credits_total IS NULL OR credits_used <= credits_total)",
+            name=op.f("ck_entitlements_credits_used_range"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["membership_id"], ["memberships.id"], name=op.f("fk_entitlements_membership_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["product_id"], ["products.id"], name=op.f("fk_entitlements_product_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["purchase_id"], ["purchases.id"], name=op.f("fk_entitlements_purchase_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["subscription_id"], ["subscriptions.id"], name=op.f("fk_entitlements_subscription_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_entitlements")),
+        sa.UniqueConstraint("purchase_id", name=op.f("uq_entitlements_purchase_id")),
+        sa.UniqueConstraint(
+            "subscription_id",
+            "period_index",
+            name=op.f("uq_entitlements_subscription_id_period_index"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_entitlements_membership_id_valid_until"),
+        "entitlements",
+        ["membership_id", "valid_until"],
+        unique=False,
+    )
+    op.create_table(
+        "payment_attempts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("purchase_id", sa.Uuid(), nullable=False),
+        sa.Column("payment_method_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "card",
+                "sepa",
+                "cash",
+                "transfer",
+                "free",
+                name="paymentkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending", "succeeded", "failed", name="attemptstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("failure_reason", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["payment_method_id"],
+            ["payment_methods.id"],
+            name=op.f("fk_payment_attempts_payment_method_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["purchase_id"], ["purchases.id"], name=op.f("fk_payment_attempts_purchase_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payment_attempts")),
+    )
+    op.create_index(
+        op.f("ix_payment_attempts_purchase_id"), "payment_attempts", ["purchase_id"], unique=False
+    )
+    op.create_index(
+        "uq_payment_attempts_pending",
+        "payment_attempts",
+        ["purchase_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.create_table(
+        "bookings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("membership_id", sa.Uuid(), nullable=False),
+        sa.Column("entitlement_id", sa.Uuid(), nullable=True),
+        sa.Column("booked_by", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "booked",
+                "attended",
+                "no_show",
+                "cancelled",
+                name="bookingstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("complimentary", sa.Boolean(), nullable=False),
+        sa.Column("holds_credit", sa.Boolean(), nullable=False),
+        sa.Column("cutoff_waived", sa.Boolean(), nullable=False),
+        sa.Column("idempotency_key", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("cancelled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "complimentary = (entitlement_id IS NULL)",
+            name=op.f("ck_bookings_entitlement_required"),
+        ),
+        sa.ForeignKeyConstraint(["booked_by"], ["users.id"], name=op.f("fk_bookings_booked_by")),
+        sa.ForeignKeyConstraint(
+            ["entitlement_id"], ["entitlements.id"], name=op.f("fk_bookings_entitlement_id")
+        ),
+        sa.ForeignKeyConstraint(["event_id"], ["events.id"], name=op.f("fk_bookings_event_id")),
+        sa.ForeignKeyConstraint(
+            ["membership_id"], ["memberships.id"], name=op.f("fk_bookings_membership_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_bookings")),
+        sa.UniqueConstraint(
+            "membership_id",
+            "idempotency_key",
+            name=op.f("uq_bookings_membership_id_idempotency_key"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_bookings_entitlement_id"), "bookings", ["entitlement_id"], unique=False
+    )
+    op.create_index(op.f("ix_bookings_event_id"), "bookings", ["event_id"], unique=False)
+    op.create_index(
+        "uq_bookings_live_per_client",
+        "bookings",
+        ["event_id", "membership_id"],
+        unique=True,
+        postgresql_where=sa.text("status <> 'cancelled'"),
+    )
+    op.create_table(
+        "client_actions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("membership_id", sa.Uuid(), nullable=False),
+        sa.Column("actor_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "sale_recorded",
+                "debt_settled",
+                "credits_imported",
+                "credits_adjusted",
+                "validity_extended",
+                "purchase_refunded",
+                "subscription_ended",
+                "subscription_paused",
+                "note_updated",
+                name="clientactionkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column("entitlement_id", sa.Uuid(), nullable=True),
+        sa.Column("purchase_id", sa.Uuid(), nullable=True),
+        sa.Column("subscription_id", sa.Uuid(), nullable=True),
+        sa.Column("credits_delta", sa.Integer(), nullable=True),
+        sa.Column("valid_until", sa.Date(), nullable=True),
+        sa.Column("idempotency_key", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["actor_id"], ["users.id"], name=op.f("fk_client_actions_actor_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["entitlement_id"], ["entitlements.id"], name=op.f("fk_client_actions_entitlement_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["membership_id"], ["memberships.id"], name=op.f("fk_client_actions_membership_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["purchase_id"], ["purchases.id"], name=op.f("fk_client_actions_purchase_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["subscription_id"],
+            ["subscriptions.id"],
+            name=op.f("fk_client_actions_subscription_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_client_actions")),
+        sa.UniqueConstraint(
+            "membership_id",
+            "idempotency_key",
+            name=op.f("uq_client_actions_membership_id_idempotency_key"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_client_actions_entitlement_id"), "client_actions", ["entitlement_id"], unique=False
+    )
+
+
+def downgrade() -> None:
+    op.drop_index(op.f("ix_client_actions_entitlement_id"), table_name="client_actions")
+    op.drop_table("client_actions")
+    op.drop_index(
+        "uq_bookings_live_per_client",
+        table_name="bookings",
+        postgresql_where=sa.text("status <> 'cancelled'"),
+    )
+    op.drop_index(op.f("ix_bookings_event_id"), table_name="bookings")
+    op.drop_index(op.f("ix_bookings_entitlement_id"), table_name="bookings")
+    op.drop_table("bookings")
+    op.drop_index(
+        "uq_payment_attempts_pending",
+        table_name="payment_attempts",
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.drop_index(op.f("ix_payment_attempts_purchase_id"), table_name="payment_attempts")
+    op.drop_table("payment_attempts")
+    op.drop_index(op.f("ix_entitlements_membership_id_valid_until"), table_name="entitlements")
+    op.drop_table("entitlements")
+    op.drop_index(op.f("ix_subscription_pauses_subscription_id"), table_name="subscription_pauses")
+    op.drop_table("subscription_pauses")
+    op.drop_index(op.f("ix_purchases_studio_id_paid_at"), table_name="purchases")
+    op.drop_index(op.f("ix_purchases_product_id"), table_name="purchases")
+    op.drop_index(
+        "ix_purchases_owed",
+        table_name="purchases",
+        postgresql_where=sa.text("owed_since IS NOT NULL"),
+    )
+    op.drop_index(op.f("ix_purchases_membership_id_created_at"), table_name="purchases")
+    op.drop_table("purchases")
+    op.drop_index(
+        "uq_subscriptions_live_per_product",
+        table_name="subscriptions",
+        postgresql_where=sa.text("status NOT IN ('cancelled', 'expired')"),
+    )
+    op.drop_index(op.f("ix_subscriptions_studio_id"), table_name="subscriptions")
+    op.drop_index(op.f("ix_subscriptions_payment_method_id"), table_name="subscriptions")
+    op.drop_index(op.f("ix_subscriptions_membership_id"), table_name="subscriptions")
+    op.drop_table("subscriptions")
+    op.drop_index(op.f("ix_events_studio_id_start_at"), table_name="events")
+    op.drop_index(op.f("ix_events_series_id"), table_name="events")
+    op.drop_index(op.f("ix_events_category_id_start_at"), table_name="events")
+    op.drop_table("events")
+    op.drop_index(op.f("ix_products_studio_id"), table_name="products")
+    op.drop_table("products")
+    op.drop_index(
+        "uq_payment_methods_default",
+        table_name="payment_methods",
+        postgresql_where=sa.text("is_default"),
+    )
+    op.drop_index(op.f("ix_payment_methods_user_id"), table_name="payment_methods")
+    op.drop_table("payment_methods")
+    op.drop_index(op.f("ix_notifications_user_id_created_at"), table_name="notifications")
+    op.drop_table("notifications")
+    op.drop_index(op.f("ix_memberships_client_id"), table_name="memberships")
+    op.drop_table("memberships")
+    op.drop_index(op.f("ix_categories_studio_id"), table_name="categories")
+    op.drop_table("categories")
+    op.drop_table("studios")
+    op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
+    op.drop_table("auth_sessions")
+    op.drop_index(
+        "uq_users_account_email",
+        table_name="users",
+        postgresql_where=sa.text("password_hash IS NOT NULL"),
+    )
+    op.drop_index(op.f("ix_users_email"), table_name="users")
+    op.drop_table("users")
+    op.drop_index(op.f("ix_queued_emails_next_attempt_at"), table_name="queued_emails")
+    op.drop_table("queued_emails")

@@ -1,0 +1,10 @@
+import importlib
+import pkgutil
+from types import ModuleType
+
+
+def import_submodules(package_name: str) -> list[ModuleType]:
+    """Imports every module below `package_name`, in alphabetical order."""
+    package = importlib.import_module(package_name)
+    modules = pkgutil.walk_packages(package.__path__, prefix=f"{package_name}.")
+    return [importlib.import_module(module.name) for module in modules]

@@ -1,0 +1,50 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+from fastapi.routing import APIRoute
+from pydantic.alias_generators import to_camel
+
+from rondo.context import Adapters, Context
+from rondo.discovery import import_submodules
+from rondo.routers.error_handlers import register_error_handlers
+from rondo.schemas.base import ErrorResponse
+from rondo.settings import Settings
+
+# Upload routes declare their own, larger limit.
+MAX_BODY_BYTES = 64 * 1024
+
+
+def get_operation_id(route: APIRoute) -> str:
+    """The endpoint function `list_events` becomes the app's hook `useListEventsQuery`."""
+    return to_camel(route.name)
+
+
+@asynccontextmanager
+async def close_context_on_shutdown(app: FastAPI) -> AsyncIterator[None]:
+    yield
+    await app.state.context.close()
+
+
+def create_api() -> FastAPI:
+    """The routes alone, which is all that the OpenAPI document needs."""
+    app = FastAPI(
+        title="Rondo",
+        version="1.0.0",
+        openapi_url=None,
+        lifespan=close_context_on_shutdown,
+        generate_unique_id_function=get_operation_id,
+        responses={"4XX": {"model": ErrorResponse}},
+        max_body_size=MAX_BODY_BYTES,
+    )
+    register_error_handlers(app)
+    for module in import_submodules("rondo.routers"):
+        if hasattr(module, "router"):
+            app.include_router(module.router)
+    return app
+
+
+def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
+    app = create_api()
+    app.state.context = Context(settings, adapters)
+    return app

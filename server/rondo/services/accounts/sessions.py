@@ -1,0 +1,63 @@
+from datetime import timedelta
+from uuid import UUID
+
+from jose import JWTError, jwt
+from sqlalchemy import and_, bindparam, func, select
+
+from rondo.context import Context, Transaction
+from rondo.errors import UnauthenticatedError
+from rondo.models.studios import Membership, Studio
+from rondo.models.users import AuthSession, User
+from rondo.services.access import Caller, StudioAccess
+
+SESSION_LIFETIME = timedelta(days=730)
+TOKEN_ALGORITHM = "HS256"
+
+OWNED_STUDIO = Studio.__table__.alias("owned_studio")
+SELECT_CALLER = (
+    select(
+        User.id,
+        User.role,
+        Studio.id.label("studio_id"),
+        Studio.timezone,
+        Membership.id.label("membership_id"),
+    )
+    .select_from(AuthSession)
+    .join(User, User.id == AuthSession.user_id)
+    .outerjoin(Membership, and_(Membership.client_id == User.id, Membership.ended_at.is_(None)))
+    .outerjoin(OWNED_STUDIO, OWNED_STUDIO.c.owner_id == User.id)
+    .outerjoin(Studio, Studio.id == func.coalesce(Membership.studio_id, OWNED_STUDIO.c.id))
+    .where(AuthSession.id == bindparam("session_id"), AuthSession.expires_at > bindparam("now"))
+)
+
+
+async def create_session_token(transaction: Transaction, user_id: UUID) -> str:
+    auth_session = await transaction.insert_row(
+        AuthSession(
+            user_id=user_id,
+            created_at=transaction.now,
+            expires_at=transaction.now + SESSION_LIFETIME,
+        )
+    )
+    secret = transaction.settings.session_secret.get_secret_value()
+    return jwt.encode({"sid": str(auth_session.id)}, secret, algorithm=TOKEN_ALGORITHM)
+
+
+async def authenticate_token(context: Context, token: str) -> Caller:
+    """Loads the caller and all of their studios in one query."""
+    secret = context.settings.session_secret.get_secret_value()
+    try:
+        session_id = UUID(jwt.decode(token, secret, algorithms=[TOKEN_ALGORITHM])["sid"])
+    except JWTError:
+        raise UnauthenticatedError("unauthenticated", "The session token is invalid") from None
+    parameters = {"session_id": session_id, "now": context.adapters.clock.get_now()}
+    async with context.autocommit_engine.connect() as connection:
+        rows = (await connection.execute(SELECT_CALLER, parameters)).all()
+    if not rows:
+        raise UnauthenticatedError("unauthenticated", "The session is expired or revoked")
+    studios = {
+        row.studio_id: StudioAccess(row.studio_id, row.timezone, row.membership_id)
+        for row in rows
+        if row.studio_id is not None
+    }
+    return Caller(rows[0].id, session_id, rows[0].role, studios)

@@ -1,0 +1,53 @@
+"""Row locks. The order is fixed: events, then memberships, each in one call, sorted by id.
+
+Lock first, then read what the lock guards, then write. Any other order can deadlock.
+"""
+
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlalchemy import Uuid, any_, bindparam, select
+from sqlalchemy.dialects.postgresql import ARRAY
+
+from rondo.context import Transaction
+from rondo.models.events import Event
+from rondo.models.studios import Membership
+from rondo.services.announcements import announce_user_change
+
+ROW_IDS = any_(bindparam("row_ids", type_=ARRAY(Uuid)))
+
+# key_share=True renders FOR NO KEY UPDATE, which does not block foreign key checks.
+LOCK_EVENTS = (
+    select(Event)
+    .where(Event.id == ROW_IDS)
+    .order_by(Event.id)
+    .with_for_update(key_share=True)
+    .execution_options(populate_existing=True)
+)
+LOCK_MEMBERSHIPS = (
+    select(Membership)
+    .where(Membership.id == ROW_IDS)
+    .order_by(Membership.id)
+    .with_for_update(key_share=True)
+    .execution_options(populate_existing=True)
+)
+
+
+async def lock_events(transaction: Transaction, event_ids: Collection[UUID]) -> list[Event]:
+    return list(await transaction.session.scalars(LOCK_EVENTS, {"row_ids": list(event_ids)}))
+
+
+async def lock_memberships(
+    transaction: Transaction, membership_ids: Collection[UUID]
+) -> list[Membership]:
+    """Every write to a client's credits or billing takes this lock, so it also announces one."""
+    parameters = {"row_ids": list(membership_ids)}
+    memberships = list(await transaction.session.scalars(LOCK_MEMBERSHIPS, parameters))
+    for membership in memberships:
+        announce_user_change(transaction, membership.studio_id, membership.client_id)
+    return memberships
+
+
+async def lock_membership(transaction: Transaction, membership_id: UUID) -> Membership:
+    (membership,) = await lock_memberships(transaction, [membership_id])
+    return membership

@@ -1,0 +1,67 @@
+"""Writes notifications and e-mails as rows of the current transaction. A job delivers them."""
+
+from collections.abc import Collection, Mapping
+from uuid import UUID
+
+from sqlalchemy import select
+
+from rondo.context import Transaction
+from rondo.models.notifications import Notification, NotificationTopic, QueuedEmail, SubjectKind
+from rondo.models.studios import Studio
+from rondo.models.users import Locale, User
+from rondo.services.announcements import announce_user_change
+from rondo.services.notifications.messages import Message, MessageValue, render_message
+
+
+def queue_email(transaction: Transaction, recipient: str, locale: Locale, message: Message) -> None:
+    transaction.session.add(
+        QueuedEmail(
+            recipient=recipient,
+            locale=locale,
+            subject=message.title,
+            body=message.body,
+            next_attempt_at=transaction.now,
+        )
+    )
+
+
+async def notify_users(
+    transaction: Transaction,
+    user_ids: Collection[UUID],
+    *,
+    studio_id: UUID,
+    topic: NotificationTopic,
+    message_key: str,
+    values: Mapping[str, MessageValue],
+    subject_kind: SubjectKind | None = None,
+    subject_id: UUID | None = None,
+    is_email_required: bool = False,
+) -> None:
+    """Adds the message to each inbox and e-mails it. Templates may also use `{studio}`.
+
+    `is_email_required` overrides the user's preferences, for receipts and legal notices.
+    """
+    studio = await transaction.session.get_one(Studio, studio_id)
+    users = await transaction.session.scalars(
+        select(User).where(User.id.in_(user_ids), User.deleted_at.is_(None))
+    )
+    for user in users:
+        message = render_message(
+            message_key, user.locale, {"studio": studio.name, **values}, studio.timezone
+        )
+        transaction.session.add(
+            Notification(
+                user_id=user.id,
+                studio_id=studio_id,
+                topic=topic,
+                message_key=message_key,
+                title=message.title,
+                body=message.body,
+                subject_kind=subject_kind,
+                subject_id=subject_id,
+                created_at=transaction.now,
+            )
+        )
+        if user.email is not None:
+            queue_email(transaction, user.email, user.locale, message)
+        announce_user_change(transaction, studio_id, user.id)
