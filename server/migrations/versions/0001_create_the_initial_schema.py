@@ -28,6 +28,19 @@ def upgrade() -> None:
         op.f("ix_queued_emails_next_attempt_at"), "queued_emails", ["next_attempt_at"], unique=False
     )
     op.create_table(
+        "rate_limit_counters",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("hit_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_rate_limit_counters")),
+    )
+    op.create_index(
+        op.f("ix_rate_limit_counters_expires_at"),
+        "rate_limit_counters",
+        ["expires_at"],
+        unique=False,
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=True),
@@ -68,7 +81,35 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_auth_sessions_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
     )
+    op.create_index(
+        op.f("ix_auth_sessions_expires_at"), "auth_sessions", ["expires_at"], unique=False
+    )
     op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "one_time_codes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "purpose",
+            sa.Enum(
+                "email_verification",
+                "password_reset",
+                name="codepurpose",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("code_digest", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_one_time_codes_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_one_time_codes")),
+        sa.UniqueConstraint("user_id", "purpose", name=op.f("uq_one_time_codes_user_id_purpose")),
+    )
+    op.create_index(
+        op.f("ix_one_time_codes_expires_at"), "one_time_codes", ["expires_at"], unique=False
+    )
     op.create_table(
         "studios",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -82,6 +123,9 @@ def upgrade() -> None:
         sa.Column("tax_number", sa.Text(), nullable=False),
         sa.Column("vat_basis_points", sa.Integer(), nullable=False),
         sa.Column("vat_exemption_text", sa.Text(), nullable=False),
+        sa.Column("are_details_confirmed", sa.Boolean(), nullable=False),
+        sa.Column("is_join_code_shared", sa.Boolean(), nullable=False),
+        sa.Column("is_checklist_dismissed", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
         sa.CheckConstraint(
@@ -107,6 +151,33 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_categories")),
     )
     op.create_index(op.f("ix_categories_studio_id"), "categories", ["studio_id"], unique=False)
+    op.create_table(
+        "client_imports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("studio_id", sa.Uuid(), nullable=False),
+        sa.Column("column_count", sa.Integer(), nullable=False),
+        sa.Column("rows", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("result", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["studio_id"], ["studios.id"], name=op.f("fk_client_imports_studio_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_client_imports")),
+    )
+    op.create_index(
+        op.f("ix_client_imports_created_at"), "client_imports", ["created_at"], unique=False
+    )
+    op.create_table(
+        "closures",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("studio_id", sa.Uuid(), nullable=False),
+        sa.Column("first_day", sa.Date(), nullable=False),
+        sa.Column("last_day", sa.Date(), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(["studio_id"], ["studios.id"], name=op.f("fk_closures_studio_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_closures")),
+    )
+    op.create_index(op.f("ix_closures_studio_id"), "closures", ["studio_id"], unique=False)
     op.create_table(
         "memberships",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -256,43 +327,54 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_products_studio_id"), "products", ["studio_id"], unique=False)
     op.create_table(
-        "events",
+        "receipt_counters",
+        sa.Column("studio_id", sa.Uuid(), nullable=False),
+        sa.Column("year", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("last_number", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["studio_id"], ["studios.id"], name=op.f("fk_receipt_counters_studio_id")
+        ),
+        sa.PrimaryKeyConstraint("studio_id", "year", name=op.f("pk_receipt_counters")),
+    )
+    op.create_table(
+        "client_records",
+        sa.Column("membership_id", sa.Uuid(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("invited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("import_key", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["membership_id"], ["memberships.id"], name=op.f("fk_client_records_membership_id")
+        ),
+        sa.PrimaryKeyConstraint("membership_id", name=op.f("pk_client_records")),
+    )
+    op.create_table(
+        "event_series",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("studio_id", sa.Uuid(), nullable=False),
+        sa.Column("weekdays", postgresql.ARRAY(sa.Integer()), nullable=False),
+        sa.Column("interval_weeks", sa.Integer(), nullable=False),
+        sa.Column("first_day", sa.Date(), nullable=False),
+        sa.Column("last_day", sa.Date(), nullable=True),
+        sa.Column("start_time", sa.Time(), nullable=False),
+        sa.Column("timezone", sa.Text(), nullable=False),
+        sa.Column("generated_until", sa.Date(), nullable=False),
         sa.Column("category_id", sa.Uuid(), nullable=False),
         sa.Column("title", sa.Text(), nullable=False),
         sa.Column("description", sa.Text(), nullable=False),
         sa.Column("location", sa.Text(), nullable=False),
         sa.Column("instructor_name", sa.Text(), nullable=True),
-        sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("duration_min", sa.Integer(), nullable=False),
         sa.Column("capacity", sa.Integer(), nullable=False),
-        sa.Column("booked_count", sa.Integer(), nullable=False),
         sa.Column("cutoff_hours", sa.Integer(), nullable=False),
-        sa.Column(
-            "status",
-            sa.Enum("scheduled", "cancelled", name="eventstatus", native_enum=False, length=32),
-            nullable=False,
-        ),
-        sa.Column("revision", sa.Integer(), nullable=False),
-        sa.Column("series_id", sa.Uuid(), nullable=True),
-        sa.CheckConstraint(
-            "booked_count BETWEEN 0 AND capacity", name=op.f("ck_events_booked_count_range")
-        ),
-        sa.CheckConstraint("capacity BETWEEN 1 AND 200", name=op.f("ck_events_capacity_range")),
         sa.ForeignKeyConstraint(
-            ["category_id"], ["categories.id"], name=op.f("fk_events_category_id")
+            ["category_id"], ["categories.id"], name=op.f("fk_event_series_category_id")
         ),
-        sa.ForeignKeyConstraint(["studio_id"], ["studios.id"], name=op.f("fk_events_studio_id")),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_events")),
+        sa.ForeignKeyConstraint(
+            ["studio_id"], ["studios.id"], name=op.f("fk_event_series_studio_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_event_series")),
     )
-    op.create_index(
-        op.f("ix_events_category_id_start_at"), "events", ["category_id", "start_at"], unique=False
-    )
-    op.create_index(op.f("ix_events_series_id"), "events", ["series_id"], unique=False)
-    op.create_index(
-        op.f("ix_events_studio_id_start_at"), "events", ["studio_id", "start_at"], unique=False
-    )
+    op.create_index(op.f("ix_event_series_studio_id"), "event_series", ["studio_id"], unique=False)
     op.create_table(
         "subscriptions",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -377,6 +459,63 @@ def upgrade() -> None:
         ["membership_id", "product_id"],
         unique=True,
         postgresql_where=sa.text("status NOT IN ('cancelled', 'expired')"),
+    )
+    op.create_table(
+        "events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("studio_id", sa.Uuid(), nullable=False),
+        sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("booked_count", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("scheduled", "cancelled", name="eventstatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("series_id", sa.Uuid(), nullable=True),
+        sa.Column("occurrence_date", sa.Date(), nullable=True),
+        sa.Column("overridden_fields", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("idempotency_key", sa.Text(), nullable=True),
+        sa.Column("category_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("location", sa.Text(), nullable=False),
+        sa.Column("instructor_name", sa.Text(), nullable=True),
+        sa.Column("duration_min", sa.Integer(), nullable=False),
+        sa.Column("capacity", sa.Integer(), nullable=False),
+        sa.Column("cutoff_hours", sa.Integer(), nullable=False),
+        sa.CheckConstraint(
+            "booked_count BETWEEN 0 AND capacity", name=op.f("ck_events_booked_count_range")
+        ),
+        sa.CheckConstraint("capacity BETWEEN 1 AND 200", name=op.f("ck_events_capacity_range")),
+        sa.ForeignKeyConstraint(
+            ["category_id"], ["categories.id"], name=op.f("fk_events_category_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["series_id"], ["event_series.id"], name=op.f("fk_events_series_id")
+        ),
+        sa.ForeignKeyConstraint(["studio_id"], ["studios.id"], name=op.f("fk_events_studio_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_events")),
+        sa.UniqueConstraint(
+            "series_id",
+            "occurrence_date",
+            deferrable=True,
+            initially="DEFERRED",
+            name=op.f("uq_events_series_id_occurrence_date"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_events_category_id_start_at"), "events", ["category_id", "start_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_events_studio_id_start_at"), "events", ["studio_id", "start_at"], unique=False
+    )
+    op.create_index(
+        "uq_events_idempotency_key",
+        "events",
+        ["studio_id", "idempotency_key"],
+        unique=True,
+        postgresql_where=sa.text("idempotency_key IS NOT NULL"),
     )
     op.create_table(
         "purchases",
@@ -594,6 +733,61 @@ def upgrade() -> None:
         postgresql_where=sa.text("status = 'pending'"),
     )
     op.create_table(
+        "receipts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("studio_id", sa.Uuid(), nullable=False),
+        sa.Column("purchase_id", sa.Uuid(), nullable=False),
+        sa.Column("document_index", sa.Integer(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("receipt", "credit_note", name="receiptkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("number", sa.Text(), nullable=False),
+        sa.Column("credited_number", sa.Text(), nullable=True),
+        sa.Column("issued_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("issued_on", sa.Date(), nullable=False),
+        sa.Column("seller_name", sa.Text(), nullable=False),
+        sa.Column("seller_address", sa.Text(), nullable=False),
+        sa.Column("seller_tax_number", sa.Text(), nullable=False),
+        sa.Column("buyer_name", sa.Text(), nullable=False),
+        sa.Column("product_name", sa.Text(), nullable=False),
+        sa.Column("amount_cents", sa.Integer(), nullable=False),
+        sa.Column("vat_cents", sa.Integer(), nullable=False),
+        sa.Column("vat_basis_points", sa.Integer(), nullable=False),
+        sa.Column("vat_exemption_text", sa.Text(), nullable=False),
+        sa.Column(
+            "payment_kind",
+            sa.Enum(
+                "card",
+                "sepa",
+                "cash",
+                "transfer",
+                "free",
+                name="paymentkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("payment_label", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["purchase_id"], ["purchases.id"], name=op.f("fk_receipts_purchase_id")
+        ),
+        sa.ForeignKeyConstraint(["studio_id"], ["studios.id"], name=op.f("fk_receipts_studio_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_receipts")),
+        sa.UniqueConstraint(
+            "purchase_id", "document_index", name=op.f("uq_receipts_purchase_id_document_index")
+        ),
+        sa.UniqueConstraint("studio_id", "number", name=op.f("uq_receipts_studio_id_number")),
+    )
+    op.create_index(
+        op.f("ix_receipts_studio_id_issued_at"),
+        "receipts",
+        ["studio_id", "issued_at"],
+        unique=False,
+    )
+    op.create_table(
         "bookings",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("event_id", sa.Uuid(), nullable=False),
@@ -720,6 +914,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_bookings_event_id"), table_name="bookings")
     op.drop_index(op.f("ix_bookings_entitlement_id"), table_name="bookings")
     op.drop_table("bookings")
+    op.drop_index(op.f("ix_receipts_studio_id_issued_at"), table_name="receipts")
+    op.drop_table("receipts")
     op.drop_index(
         "uq_payment_attempts_pending",
         table_name="payment_attempts",
@@ -741,6 +937,14 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_purchases_membership_id_created_at"), table_name="purchases")
     op.drop_table("purchases")
     op.drop_index(
+        "uq_events_idempotency_key",
+        table_name="events",
+        postgresql_where=sa.text("idempotency_key IS NOT NULL"),
+    )
+    op.drop_index(op.f("ix_events_studio_id_start_at"), table_name="events")
+    op.drop_index(op.f("ix_events_category_id_start_at"), table_name="events")
+    op.drop_table("events")
+    op.drop_index(
         "uq_subscriptions_live_per_product",
         table_name="subscriptions",
         postgresql_where=sa.text("status NOT IN ('cancelled', 'expired')"),
@@ -749,10 +953,10 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_subscriptions_payment_method_id"), table_name="subscriptions")
     op.drop_index(op.f("ix_subscriptions_membership_id"), table_name="subscriptions")
     op.drop_table("subscriptions")
-    op.drop_index(op.f("ix_events_studio_id_start_at"), table_name="events")
-    op.drop_index(op.f("ix_events_series_id"), table_name="events")
-    op.drop_index(op.f("ix_events_category_id_start_at"), table_name="events")
-    op.drop_table("events")
+    op.drop_index(op.f("ix_event_series_studio_id"), table_name="event_series")
+    op.drop_table("event_series")
+    op.drop_table("client_records")
+    op.drop_table("receipt_counters")
     op.drop_index(op.f("ix_products_studio_id"), table_name="products")
     op.drop_table("products")
     op.drop_index(
@@ -766,10 +970,17 @@ def downgrade() -> None:
     op.drop_table("notifications")
     op.drop_index(op.f("ix_memberships_client_id"), table_name="memberships")
     op.drop_table("memberships")
+    op.drop_index(op.f("ix_closures_studio_id"), table_name="closures")
+    op.drop_table("closures")
+    op.drop_index(op.f("ix_client_imports_created_at"), table_name="client_imports")
+    op.drop_table("client_imports")
     op.drop_index(op.f("ix_categories_studio_id"), table_name="categories")
     op.drop_table("categories")
     op.drop_table("studios")
+    op.drop_index(op.f("ix_one_time_codes_expires_at"), table_name="one_time_codes")
+    op.drop_table("one_time_codes")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
+    op.drop_index(op.f("ix_auth_sessions_expires_at"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
     op.drop_index(
         "uq_users_account_email",
@@ -778,5 +989,7 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_users_email"), table_name="users")
     op.drop_table("users")
+    op.drop_index(op.f("ix_rate_limit_counters_expires_at"), table_name="rate_limit_counters")
+    op.drop_table("rate_limit_counters")
     op.drop_index(op.f("ix_queued_emails_next_attempt_at"), table_name="queued_emails")
     op.drop_table("queued_emails")
