@@ -22,6 +22,10 @@ class Studio(Entity):
     tax_number: Mapped[str] = mapped_column(default="")
     vat_basis_points: Mapped[int] = mapped_column(default=0)
     vat_exemption_text: Mapped[str] = mapped_column(default="")
+    # The steps of the first-run checklist that leave no other row behind.
+    are_details_confirmed: Mapped[bool] = mapped_column(default=False)
+    is_join_code_shared: Mapped[bool] = mapped_column(default=False)
+    is_checklist_dismissed: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[datetime]
     closed_at: Mapped[datetime | None]
 

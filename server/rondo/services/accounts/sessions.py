@@ -2,7 +2,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from jose import JWTError, jwt
-from sqlalchemy import and_, bindparam, func, select
+from sqlalchemy import and_, bindparam, delete, func, select
 
 from rondo.context import Context, Transaction
 from rondo.errors import UnauthenticatedError
@@ -61,3 +61,15 @@ async def authenticate_token(context: Context, token: str) -> Caller:
         if row.studio_id is not None
     }
     return Caller(rows[0].id, session_id, rows[0].role, studios)
+
+
+async def revoke_session(transaction: Transaction, session_id: UUID) -> None:
+    await transaction.session.execute(delete(AuthSession).where(AuthSession.id == session_id))
+
+
+async def revoke_user_sessions(
+    transaction: Transaction, user_id: UUID, *, kept_session_id: UUID | None = None
+) -> None:
+    await transaction.session.execute(
+        delete(AuthSession).where(AuthSession.user_id == user_id, AuthSession.id != kept_session_id)
+    )
