@@ -22,6 +22,7 @@ def upgrade() -> None:
         sa.Column("body", sa.Text(), nullable=False),
         sa.Column("attempt_count", sa.Integer(), nullable=False),
         sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("leased_until", sa.DateTime(timezone=True), nullable=True),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_queued_emails")),
     )
     op.create_index(
@@ -85,6 +86,40 @@ def upgrade() -> None:
         op.f("ix_auth_sessions_expires_at"), "auth_sessions", ["expires_at"], unique=False
     )
     op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "calendar_feeds",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("last_fetched_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_calendar_feeds_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_calendar_feeds")),
+        sa.UniqueConstraint("token", name=op.f("uq_calendar_feeds_token")),
+    )
+    op.create_table(
+        "email_opt_outs",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "topic",
+            sa.Enum(
+                "class_changes",
+                "bookings",
+                "waitlist",
+                "credits",
+                "payments",
+                "coach_messages",
+                name="notificationtopic",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_email_opt_outs_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "topic", name=op.f("pk_email_opt_outs")),
+    )
     op.create_table(
         "one_time_codes",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -240,8 +275,17 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(
             ["studio_id"], ["studios.id"], name=op.f("fk_notifications_studio_id")
         ),
-        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notifications_user_id")),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_notifications_user_id"), ondelete="CASCADE"
+        ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(
+        "ix_notifications_unread",
+        "notifications",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL"),
     )
     op.create_index(
         op.f("ix_notifications_user_id_created_at"),
@@ -901,9 +945,24 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_client_actions_entitlement_id"), "client_actions", ["entitlement_id"], unique=False
     )
+    op.create_table(
+        "credit_expiry_notices",
+        sa.Column("entitlement_id", sa.Uuid(), nullable=False),
+        sa.Column("valid_until", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["entitlement_id"],
+            ["entitlements.id"],
+            name=op.f("fk_credit_expiry_notices_entitlement_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "entitlement_id", "valid_until", name=op.f("pk_credit_expiry_notices")
+        ),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("credit_expiry_notices")
     op.drop_index(op.f("ix_client_actions_entitlement_id"), table_name="client_actions")
     op.drop_table("client_actions")
     op.drop_index(
@@ -967,6 +1026,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_payment_methods_user_id"), table_name="payment_methods")
     op.drop_table("payment_methods")
     op.drop_index(op.f("ix_notifications_user_id_created_at"), table_name="notifications")
+    op.drop_index(
+        "ix_notifications_unread",
+        table_name="notifications",
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
     op.drop_table("notifications")
     op.drop_index(op.f("ix_memberships_client_id"), table_name="memberships")
     op.drop_table("memberships")
@@ -979,6 +1043,8 @@ def downgrade() -> None:
     op.drop_table("studios")
     op.drop_index(op.f("ix_one_time_codes_expires_at"), table_name="one_time_codes")
     op.drop_table("one_time_codes")
+    op.drop_table("email_opt_outs")
+    op.drop_table("calendar_feeds")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_index(op.f("ix_auth_sessions_expires_at"), table_name="auth_sessions")
     op.drop_table("auth_sessions")

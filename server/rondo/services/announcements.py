@@ -18,11 +18,5 @@ def announce_user_change(transaction: Transaction, studio_id: UUID, user_id: UUI
 
 
 def announce_spots(transaction: Transaction, event: Event) -> None:
-    transaction.live_updates.append(
-        LiveUpdate(
-            studio_id=event.studio_id,
-            event_id=event.id,
-            booked_count=event.booked_count,
-            spots_left=event.capacity - event.booked_count,
-        )
-    )
+    """Every device of the studio receives the event's current counts and refetches nothing."""
+    transaction.live_updates.append(LiveUpdate(studio_id=event.studio_id, event_id=event.id))

@@ -3,10 +3,16 @@
 from collections.abc import Collection, Mapping
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import exists, select
 
 from rondo.context import Transaction
-from rondo.models.notifications import Notification, NotificationTopic, QueuedEmail, SubjectKind
+from rondo.models.notifications import (
+    EmailOptOut,
+    Notification,
+    NotificationTopic,
+    QueuedEmail,
+    SubjectKind,
+)
 from rondo.models.studios import Studio
 from rondo.models.users import Locale, User
 from rondo.services.announcements import announce_user_change
@@ -42,10 +48,11 @@ async def notify_users(
     `is_email_required` overrides the user's preferences, for receipts and legal notices.
     """
     studio = await transaction.session.get_one(Studio, studio_id)
-    users = await transaction.session.scalars(
-        select(User).where(User.id.in_(user_ids), User.deleted_at.is_(None))
+    opt_out_exists = exists().where(EmailOptOut.user_id == User.id, EmailOptOut.topic == topic)
+    recipients = await transaction.session.execute(
+        select(User, opt_out_exists).where(User.id.in_(user_ids), User.deleted_at.is_(None))
     )
-    for user in users:
+    for user, has_opted_out in recipients:
         message = render_message(
             message_key, user.locale, {"studio": studio.name, **values}, studio.timezone
         )
@@ -62,6 +69,6 @@ async def notify_users(
                 created_at=transaction.now,
             )
         )
-        if user.email is not None:
+        if user.email is not None and (is_email_required or not has_opted_out):
             queue_email(transaction, user.email, user.locale, message)
         announce_user_change(transaction, studio_id, user.id)
