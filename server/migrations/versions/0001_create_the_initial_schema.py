@@ -381,6 +381,66 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("studio_id", "year", name=op.f("pk_receipt_counters")),
     )
     op.create_table(
+        "sepa_batches",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("studio_id", sa.Uuid(), nullable=False),
+        sa.Column("reference", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "unsent",
+                "sent",
+                "discarded",
+                "rejected",
+                name="batchstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("collection_date", sa.Date(), nullable=False),
+        sa.Column("debit_count", sa.Integer(), nullable=False),
+        sa.Column("total_cents", sa.BigInteger(), nullable=False),
+        sa.Column("idempotency_key", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("settles_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["studio_id"], ["studios.id"], name=op.f("fk_sepa_batches_studio_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sepa_batches")),
+        sa.UniqueConstraint("reference", name=op.f("uq_sepa_batches_reference")),
+        sa.UniqueConstraint(
+            "studio_id", "idempotency_key", name=op.f("uq_sepa_batches_studio_id_idempotency_key")
+        ),
+    )
+    op.create_index(
+        op.f("ix_sepa_batches_studio_id_created_at"),
+        "sepa_batches",
+        ["studio_id", "created_at"],
+        unique=False,
+    )
+    op.create_table(
+        "sepa_creditors",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("studio_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("identifier", sa.Text(), nullable=False),
+        sa.Column("street", sa.Text(), nullable=False),
+        sa.Column("postal_code", sa.Text(), nullable=False),
+        sa.Column("city", sa.Text(), nullable=False),
+        sa.Column("country", sa.Text(), nullable=False),
+        sa.Column("reminded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("encrypted_iban", sa.Text(), nullable=False),
+        sa.Column("masked_iban", sa.Text(), nullable=False),
+        sa.Column("bic", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["studio_id"], ["studios.id"], name=op.f("fk_sepa_creditors_studio_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sepa_creditors")),
+        sa.UniqueConstraint("studio_id", name=op.f("uq_sepa_creditors_studio_id")),
+    )
+    op.create_table(
         "client_records",
         sa.Column("membership_id", sa.Uuid(), nullable=False),
         sa.Column("note", sa.Text(), nullable=False),
@@ -419,6 +479,49 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_event_series")),
     )
     op.create_index(op.f("ix_event_series_studio_id"), "event_series", ["studio_id"], unique=False)
+    op.create_table(
+        "sepa_mandates",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("studio_id", sa.Uuid(), nullable=False),
+        sa.Column("payment_method_id", sa.Uuid(), nullable=False),
+        sa.Column("reference", sa.Text(), nullable=False),
+        sa.Column("holder_name", sa.Text(), nullable=False),
+        sa.Column("street", sa.Text(), nullable=True),
+        sa.Column("postal_code", sa.Text(), nullable=True),
+        sa.Column("city", sa.Text(), nullable=True),
+        sa.Column("country", sa.Text(), nullable=True),
+        sa.Column("creditor_name", sa.Text(), nullable=False),
+        sa.Column("creditor_address", sa.Text(), nullable=False),
+        sa.Column("creditor_identifier", sa.Text(), nullable=False),
+        sa.Column("text_version", sa.Integer(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("accepted_by", sa.Uuid(), nullable=False),
+        sa.Column("accepted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("signed_on", sa.Date(), nullable=False),
+        sa.Column("last_used_on", sa.Date(), nullable=False),
+        sa.Column("encrypted_iban", sa.Text(), nullable=False),
+        sa.Column("masked_iban", sa.Text(), nullable=False),
+        sa.Column("bic", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["accepted_by"], ["users.id"], name=op.f("fk_sepa_mandates_accepted_by")
+        ),
+        sa.ForeignKeyConstraint(
+            ["payment_method_id"],
+            ["payment_methods.id"],
+            name=op.f("fk_sepa_mandates_payment_method_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["studio_id"], ["studios.id"], name=op.f("fk_sepa_mandates_studio_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sepa_mandates")),
+        sa.UniqueConstraint("payment_method_id", name=op.f("uq_sepa_mandates_payment_method_id")),
+        sa.UniqueConstraint(
+            "studio_id", "reference", name=op.f("uq_sepa_mandates_studio_id_reference")
+        ),
+    )
+    op.create_index(
+        op.f("ix_sepa_mandates_last_used_on"), "sepa_mandates", ["last_used_on"], unique=False
+    )
     op.create_table(
         "subscriptions",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -959,9 +1062,84 @@ def upgrade() -> None:
             "entitlement_id", "valid_until", name=op.f("pk_credit_expiry_notices")
         ),
     )
+    op.create_table(
+        "direct_debits",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("studio_id", sa.Uuid(), nullable=False),
+        sa.Column("attempt_id", sa.Uuid(), nullable=False),
+        sa.Column("purchase_id", sa.Uuid(), nullable=False),
+        sa.Column("mandate_id", sa.Uuid(), nullable=False),
+        sa.Column("batch_id", sa.Uuid(), nullable=True),
+        sa.Column("reference", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "ready",
+                "batched",
+                "sent",
+                "paid",
+                "returned",
+                "withdrawn",
+                name="debitstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("amount_cents", sa.Integer(), nullable=False),
+        sa.Column("announced_date", sa.Date(), nullable=False),
+        sa.Column("return_code", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("returned_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "(batch_id IS NULL) = (status IN ('ready', 'withdrawn'))",
+            name=op.f("ck_direct_debits_batch_required"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["attempt_id"], ["payment_attempts.id"], name=op.f("fk_direct_debits_attempt_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["batch_id"], ["sepa_batches.id"], name=op.f("fk_direct_debits_batch_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["mandate_id"], ["sepa_mandates.id"], name=op.f("fk_direct_debits_mandate_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["purchase_id"], ["purchases.id"], name=op.f("fk_direct_debits_purchase_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["studio_id"], ["studios.id"], name=op.f("fk_direct_debits_studio_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_direct_debits")),
+        sa.UniqueConstraint("attempt_id", name=op.f("uq_direct_debits_attempt_id")),
+        sa.UniqueConstraint("reference", name=op.f("uq_direct_debits_reference")),
+    )
+    op.create_index(op.f("ix_direct_debits_batch_id"), "direct_debits", ["batch_id"], unique=False)
+    op.create_index(
+        op.f("ix_direct_debits_mandate_id"), "direct_debits", ["mandate_id"], unique=False
+    )
+    op.create_index(
+        "ix_direct_debits_open",
+        "direct_debits",
+        ["status", "studio_id", "created_at"],
+        unique=False,
+        postgresql_where=sa.text("status IN ('ready', 'batched', 'sent')"),
+    )
+    op.create_index(
+        op.f("ix_direct_debits_purchase_id"), "direct_debits", ["purchase_id"], unique=False
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_direct_debits_purchase_id"), table_name="direct_debits")
+    op.drop_index(
+        "ix_direct_debits_open",
+        table_name="direct_debits",
+        postgresql_where=sa.text("status IN ('ready', 'batched', 'sent')"),
+    )
+    op.drop_index(op.f("ix_direct_debits_mandate_id"), table_name="direct_debits")
+    op.drop_index(op.f("ix_direct_debits_batch_id"), table_name="direct_debits")
+    op.drop_table("direct_debits")
     op.drop_table("credit_expiry_notices")
     op.drop_index(op.f("ix_client_actions_entitlement_id"), table_name="client_actions")
     op.drop_table("client_actions")
@@ -1012,9 +1190,14 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_subscriptions_payment_method_id"), table_name="subscriptions")
     op.drop_index(op.f("ix_subscriptions_membership_id"), table_name="subscriptions")
     op.drop_table("subscriptions")
+    op.drop_index(op.f("ix_sepa_mandates_last_used_on"), table_name="sepa_mandates")
+    op.drop_table("sepa_mandates")
     op.drop_index(op.f("ix_event_series_studio_id"), table_name="event_series")
     op.drop_table("event_series")
     op.drop_table("client_records")
+    op.drop_table("sepa_creditors")
+    op.drop_index(op.f("ix_sepa_batches_studio_id_created_at"), table_name="sepa_batches")
+    op.drop_table("sepa_batches")
     op.drop_table("receipt_counters")
     op.drop_index(op.f("ix_products_studio_id"), table_name="products")
     op.drop_table("products")
