@@ -935,6 +935,31 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "waitlist_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("membership_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("skipped_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["event_id"], ["events.id"], name=op.f("fk_waitlist_entries_event_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["membership_id"], ["memberships.id"], name=op.f("fk_waitlist_entries_membership_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_waitlist_entries")),
+        sa.UniqueConstraint(
+            "event_id", "membership_id", name=op.f("uq_waitlist_entries_event_id_membership_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_waitlist_entries_membership_id"),
+        "waitlist_entries",
+        ["membership_id"],
+        unique=False,
+    )
+    op.create_table(
         "bookings",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("event_id", sa.Uuid(), nullable=False),
@@ -1151,6 +1176,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_bookings_event_id"), table_name="bookings")
     op.drop_index(op.f("ix_bookings_entitlement_id"), table_name="bookings")
     op.drop_table("bookings")
+    op.drop_index(op.f("ix_waitlist_entries_membership_id"), table_name="waitlist_entries")
+    op.drop_table("waitlist_entries")
     op.drop_index(op.f("ix_receipts_studio_id_issued_at"), table_name="receipts")
     op.drop_table("receipts")
     op.drop_index(

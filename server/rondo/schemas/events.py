@@ -1,0 +1,42 @@
+from datetime import datetime
+from uuid import UUID
+
+from rondo.models.bookings import BookingStatus
+from rondo.models.events import EventStatus
+from rondo.schemas.base import Schema
+
+
+class EventResponse(Schema):
+    """Flat, because the schedule serializes a hundred of these per request."""
+
+    id: UUID
+    studio_id: UUID
+    category_id: UUID
+    category_name: str
+    category_color: str
+    category_photo_url: str | None
+    series_id: UUID | None
+    title: str
+    description: str
+    location: str
+    instructor_name: str | None
+    # The instructor, or else the studio's owner.
+    coach_name: str
+    start_at: datetime
+    end_at: datetime
+    duration_min: int
+    capacity: int
+    booked_count: int
+    spots_left: int
+    waitlist_count: int
+    cutoff_hours: int
+    # The first instant at which the caller can no longer cancel.
+    cancel_deadline: datetime
+    status: EventStatus
+    # None for a client.
+    attended_count: int | None
+    no_show_count: int | None
+    # None for the coach. A cancelled booking is left out.
+    my_booking_id: UUID | None
+    my_booking_status: BookingStatus | None
+    my_waitlist_position: int | None
