@@ -545,11 +545,15 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("billed_period_count", sa.Integer(), nullable=False),
         sa.Column("current_period_start", sa.Date(), nullable=False),
         sa.Column("next_billing_date", sa.Date(), nullable=False),
         sa.Column("commitment_ends_at", sa.Date(), nullable=False),
         sa.Column("cancel_requested_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("ends_on", sa.Date(), nullable=True),
+        sa.Column("is_ended_by_coach", sa.Boolean(), nullable=False),
+        sa.Column("expires_on", sa.Date(), nullable=True),
+        sa.Column("expiry_notice_method_id", sa.Uuid(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column(
             "type",
@@ -573,6 +577,11 @@ def upgrade() -> None:
         sa.Column("cancel_notice_days", sa.Integer(), nullable=False),
         sa.Column("allows_client_pause", sa.Boolean(), nullable=False),
         sa.ForeignKeyConstraint(
+            ["expiry_notice_method_id"],
+            ["payment_methods.id"],
+            name=op.f("fk_subscriptions_expiry_notice_method_id"),
+        ),
+        sa.ForeignKeyConstraint(
             ["membership_id"], ["memberships.id"], name=op.f("fk_subscriptions_membership_id")
         ),
         sa.ForeignKeyConstraint(
@@ -589,7 +598,28 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_subscriptions")),
     )
     op.create_index(
+        op.f("ix_subscriptions_ends_on"),
+        "subscriptions",
+        ["ends_on"],
+        unique=False,
+        postgresql_where=sa.text("status NOT IN ('cancelled', 'expired')"),
+    )
+    op.create_index(
+        op.f("ix_subscriptions_expires_on"),
+        "subscriptions",
+        ["expires_on"],
+        unique=False,
+        postgresql_where=sa.text("expires_on IS NOT NULL"),
+    )
+    op.create_index(
         op.f("ix_subscriptions_membership_id"), "subscriptions", ["membership_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_subscriptions_next_billing_date"),
+        "subscriptions",
+        ["next_billing_date"],
+        unique=False,
+        postgresql_where=sa.text("status NOT IN ('cancelled', 'expired')"),
     )
     op.create_index(
         op.f("ix_subscriptions_payment_method_id"),
@@ -706,6 +736,7 @@ def upgrade() -> None:
         sa.Column("paid_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("refunded_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("owed_since", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("next_retry_on", sa.Date(), nullable=True),
         sa.Column(
             "type",
             sa.Enum(
@@ -754,6 +785,13 @@ def upgrade() -> None:
         "purchases",
         ["membership_id", "created_at"],
         unique=False,
+    )
+    op.create_index(
+        op.f("ix_purchases_next_retry_on"),
+        "purchases",
+        ["next_retry_on"],
+        unique=False,
+        postgresql_where=sa.text("next_retry_on IS NOT NULL"),
     )
     op.create_index(
         "ix_purchases_owed",
@@ -858,6 +896,8 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("failure_reason", sa.Text(), nullable=True),
+        sa.Column("idempotency_key", sa.Text(), nullable=True),
+        sa.Column("next_check_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["payment_method_id"],
@@ -870,7 +910,21 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_payment_attempts")),
     )
     op.create_index(
+        op.f("ix_payment_attempts_next_check_at"),
+        "payment_attempts",
+        ["next_check_at"],
+        unique=False,
+        postgresql_where=sa.text("next_check_at IS NOT NULL"),
+    )
+    op.create_index(
         op.f("ix_payment_attempts_purchase_id"), "payment_attempts", ["purchase_id"], unique=False
+    )
+    op.create_index(
+        "uq_payment_attempts_idempotency_key",
+        "payment_attempts",
+        ["idempotency_key"],
+        unique=True,
+        postgresql_where=sa.text("idempotency_key IS NOT NULL"),
     )
     op.create_index(
         "uq_payment_attempts_pending",
@@ -1185,7 +1239,17 @@ def downgrade() -> None:
         table_name="payment_attempts",
         postgresql_where=sa.text("status = 'pending'"),
     )
+    op.drop_index(
+        "uq_payment_attempts_idempotency_key",
+        table_name="payment_attempts",
+        postgresql_where=sa.text("idempotency_key IS NOT NULL"),
+    )
     op.drop_index(op.f("ix_payment_attempts_purchase_id"), table_name="payment_attempts")
+    op.drop_index(
+        op.f("ix_payment_attempts_next_check_at"),
+        table_name="payment_attempts",
+        postgresql_where=sa.text("next_check_at IS NOT NULL"),
+    )
     op.drop_table("payment_attempts")
     op.drop_index(op.f("ix_entitlements_membership_id_valid_until"), table_name="entitlements")
     op.drop_table("entitlements")
@@ -1197,6 +1261,11 @@ def downgrade() -> None:
         "ix_purchases_owed",
         table_name="purchases",
         postgresql_where=sa.text("owed_since IS NOT NULL"),
+    )
+    op.drop_index(
+        op.f("ix_purchases_next_retry_on"),
+        table_name="purchases",
+        postgresql_where=sa.text("next_retry_on IS NOT NULL"),
     )
     op.drop_index(op.f("ix_purchases_membership_id_created_at"), table_name="purchases")
     op.drop_table("purchases")
@@ -1215,7 +1284,22 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_subscriptions_studio_id"), table_name="subscriptions")
     op.drop_index(op.f("ix_subscriptions_payment_method_id"), table_name="subscriptions")
+    op.drop_index(
+        op.f("ix_subscriptions_next_billing_date"),
+        table_name="subscriptions",
+        postgresql_where=sa.text("status NOT IN ('cancelled', 'expired')"),
+    )
     op.drop_index(op.f("ix_subscriptions_membership_id"), table_name="subscriptions")
+    op.drop_index(
+        op.f("ix_subscriptions_expires_on"),
+        table_name="subscriptions",
+        postgresql_where=sa.text("expires_on IS NOT NULL"),
+    )
+    op.drop_index(
+        op.f("ix_subscriptions_ends_on"),
+        table_name="subscriptions",
+        postgresql_where=sa.text("status NOT IN ('cancelled', 'expired')"),
+    )
     op.drop_table("subscriptions")
     op.drop_index(op.f("ix_sepa_mandates_last_used_on"), table_name="sepa_mandates")
     op.drop_table("sepa_mandates")

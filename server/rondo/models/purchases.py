@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
@@ -33,6 +33,7 @@ class Purchase(ProductTerms, Entity):
         Index(None, "membership_id", "created_at"),
         Index(None, "studio_id", "paid_at"),
         Index("ix_purchases_owed", "studio_id", postgresql_where=text("owed_since IS NOT NULL")),
+        Index(None, "next_retry_on", postgresql_where=text("next_retry_on IS NOT NULL")),
     )
 
     studio_id: Mapped[UUID] = mapped_column(ForeignKey("studios.id"))
@@ -51,6 +52,7 @@ class Purchase(ProductTerms, Entity):
     refunded_at: Mapped[datetime | None]
     # Set while a failed renewal or a returned debit leaves `amount_cents` owed.
     owed_since: Mapped[datetime | None]
+    next_retry_on: Mapped[date | None]
 
 
 class AttemptStatus(StrEnum):
@@ -70,6 +72,13 @@ class PaymentAttempt(Entity):
             unique=True,
             postgresql_where=text("status = 'pending'"),
         ),
+        Index(
+            "uq_payment_attempts_idempotency_key",
+            "idempotency_key",
+            unique=True,
+            postgresql_where=text("idempotency_key IS NOT NULL"),
+        ),
+        Index(None, "next_check_at", postgresql_where=text("next_check_at IS NOT NULL")),
     )
 
     purchase_id: Mapped[UUID] = mapped_column(ForeignKey("purchases.id"), index=True)
@@ -77,4 +86,8 @@ class PaymentAttempt(Entity):
     kind: Mapped[PaymentKind]
     status: Mapped[AttemptStatus]
     failure_reason: Mapped[str | None]
+    # The membership id and the request's Idempotency-Key, joined by a slash.
+    idempotency_key: Mapped[str | None]
+    # Set while a card charge has no known outcome: when reconciliation next asks the processor.
+    next_check_at: Mapped[datetime | None]
     created_at: Mapped[datetime]

@@ -19,6 +19,7 @@ class SubscriptionStatus(StrEnum):
 
 
 ENDED_STATUSES = (SubscriptionStatus.CANCELLED, SubscriptionStatus.EXPIRED)
+IS_LIVE = text("status NOT IN ('cancelled', 'expired')")
 
 
 class Subscription(ProductTerms, Entity):
@@ -29,8 +30,11 @@ class Subscription(ProductTerms, Entity):
             "membership_id",
             "product_id",
             unique=True,
-            postgresql_where=text("status NOT IN ('cancelled', 'expired')"),
+            postgresql_where=IS_LIVE,
         ),
+        Index(None, "next_billing_date", postgresql_where=IS_LIVE),
+        Index(None, "ends_on", postgresql_where=IS_LIVE),
+        Index(None, "expires_on", postgresql_where=text("expires_on IS NOT NULL")),
     )
 
     studio_id: Mapped[UUID] = mapped_column(ForeignKey("studios.id"), index=True)
@@ -41,12 +45,20 @@ class Subscription(ProductTerms, Entity):
     )
     status: Mapped[SubscriptionStatus]
     start_date: Mapped[date]
+    # The number of periods that have a purchase, which is also the index of the next one.
+    billed_period_count: Mapped[int] = mapped_column(default=1)
     current_period_start: Mapped[date]
     next_billing_date: Mapped[date]
     commitment_ends_at: Mapped[date]
     cancel_requested_at: Mapped[datetime | None]
     # The first day that is neither billed nor bookable.
     ends_on: Mapped[date | None]
+    # True when the coach set `ends_on`, which the client then cannot undo.
+    is_ended_by_coach: Mapped[bool] = mapped_column(default=False)
+    # Set while past due: the day it expires unless the amount owed is paid.
+    expires_on: Mapped[date | None]
+    # The card whose expiry the client was told about.
+    expiry_notice_method_id: Mapped[UUID | None] = mapped_column(ForeignKey("payment_methods.id"))
     created_at: Mapped[datetime]
 
 
