@@ -8,7 +8,7 @@ import uvicorn
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
-from dev.databases import drop_database, prepare_database
+from dev.databases import create_temporary_database_url, drop_database, prepare_database
 from dev.environment import (
     create_dev_settings,
     create_stand_ins,
@@ -35,24 +35,27 @@ def create_dev_app(database_url: str) -> FastAPI:
     return app
 
 
-async def prepare_data(database_url: str, arguments: argparse.Namespace) -> None:
-    if arguments.reset:
-        await drop_database(database_url)
-    await prepare_database(database_url)
-
-
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("--reset", action="store_true", help="drop the database first")
     parser.add_argument("--no-seed", action="store_true", help="leave an empty database empty")
-    database_url = get_database_url()
-    asyncio.run(prepare_data(database_url, parser.parse_args()))
-    uvicorn.run(
-        create_dev_app(database_url),
-        host=os.environ.get("API_HOST", "127.0.0.1"),
-        port=get_api_port(),
-        access_log=False,
-    )
+    parser.add_argument("--temporary", action="store_true", help="use a database until Ctrl-C")
+    arguments = parser.parse_args()
+    database_url = create_temporary_database_url() if arguments.temporary else get_database_url()
+    if arguments.reset:
+        asyncio.run(drop_database(database_url))
+    try:
+        asyncio.run(prepare_database(database_url))
+        uvicorn.run(
+            create_dev_app(database_url),
+            host=os.environ.get("API_HOST", "127.0.0.1"),
+            port=get_api_port(),
+            access_log=False,
+            log_level="warning",
+        )
+    finally:
+        if arguments.temporary:
+            asyncio.run(drop_database(database_url))
 
 
 if __name__ == "__main__":

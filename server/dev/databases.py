@@ -1,12 +1,13 @@
 import asyncio
 import shutil
+from uuid import uuid4
 
 from alembic import command
 from alembic.config import Config
 from sqlalchemy import make_url, text
 from sqlalchemy.ext.asyncio import create_async_engine
 
-from dev.environment import SERVER_DIRECTORY, get_state_directory
+from dev.environment import SERVER_DIRECTORY, get_database_url, get_state_directory
 from rondo.database import build_async_url
 
 
@@ -20,6 +21,11 @@ async def execute_maintenance_sql(database_url: str, sql: str) -> bool:
             return result.returns_rows and result.first() is not None
     finally:
         await engine.dispose()
+
+
+def create_temporary_database_url() -> str:
+    url = make_url(get_database_url()).set(database=f"rondo_test_{uuid4().hex[:12]}")
+    return url.render_as_string(hide_password=False)
 
 
 def create_alembic_config(database_url: str) -> Config:

@@ -4,10 +4,9 @@ from uuid import uuid4
 
 import httpx
 import pytest
-from sqlalchemy import make_url
 
-from dev.databases import drop_database, prepare_database
-from dev.environment import create_dev_settings, create_stand_ins, get_database_url
+from dev.databases import create_temporary_database_url, drop_database, prepare_database
+from dev.environment import create_dev_settings, create_stand_ins
 from rondo.main import create_app
 from rondo.models.base import Base
 from tests.support.clock import FrozenClock
@@ -19,8 +18,7 @@ TEST_NOW = datetime(2027, 1, 11, 8, tzinfo=UTC)
 
 @pytest.fixture(scope="session")
 async def database_url():
-    url = make_url(get_database_url()).set(database=f"rondo_test_{uuid4().hex[:12]}")
-    database_url = url.render_as_string(hide_password=False)
+    database_url = create_temporary_database_url()
     await prepare_database(database_url)
     yield database_url
     await drop_database(database_url)
