@@ -8,7 +8,9 @@ from pydantic.alias_generators import to_camel
 from rondo.context import Adapters, Context
 from rondo.discovery import import_submodules
 from rondo.routers.error_handlers import register_error_handlers
+from rondo.routers.request_logging import RequestLoggingMiddleware
 from rondo.schemas.base import ErrorResponse
+from rondo.services.live.hub import LiveUpdateHub
 from rondo.settings import Settings
 
 # Upload routes declare their own, larger limit.
@@ -21,8 +23,10 @@ def get_operation_id(route: APIRoute) -> str:
 
 
 @asynccontextmanager
-async def close_context_on_shutdown(app: FastAPI) -> AsyncIterator[None]:
-    yield
+async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    app.state.live_update_hub = LiveUpdateHub(app.state.context)
+    async with app.state.live_update_hub.run_in_background():
+        yield
     await app.state.context.close()
 
 
@@ -32,11 +36,12 @@ def create_api() -> FastAPI:
         title="Rondo",
         version="1.0.0",
         openapi_url=None,
-        lifespan=close_context_on_shutdown,
+        lifespan=manage_lifespan,
         generate_unique_id_function=get_operation_id,
         responses={"4XX": {"model": ErrorResponse}},
         max_body_size=MAX_BODY_BYTES,
     )
+    app.add_middleware(RequestLoggingMiddleware)
     register_error_handlers(app)
     for module in import_submodules("rondo.routers"):
         if hasattr(module, "router"):

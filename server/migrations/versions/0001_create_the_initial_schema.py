@@ -46,6 +46,15 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=True),
         sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "search_name",
+            sa.Text(),
+            sa.Computed(
+                "replace(replace(replace(replace(replace(replace(replace(lower(regexp_replace(normalize(name, NFKD), '[\\u0300-\\u036f\\u0027\\u2019]', '', 'g')), 'ß', 'ss'), 'æ', 'ae'), 'œ', 'oe'), 'ø', 'o'), 'ł', 'l'), 'đ', 'd'), 'ı', 'i')",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
         sa.Column("phone", sa.Text(), nullable=False),
         sa.Column(
             "role",

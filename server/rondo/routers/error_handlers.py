@@ -1,14 +1,21 @@
 from http import HTTPStatus
 
+import structlog
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
+from sqlalchemy.exc import SQLAlchemyError
 from starlette.exceptions import HTTPException
 
+from rondo.database_errors import is_transient_database_error
 from rondo.errors import RondoError
+from rondo.routers.request_logging import REQUEST_ID_HEADER
 from rondo.schemas.base import ErrorResponse
 
 HTTP_ERROR_CODES = {404: "not_found", 405: "method_not_allowed", 413: "payload_too_large"}
+RETRY_AFTER_SECONDS = 2
+
+logger = structlog.get_logger()
 
 
 def build_error_response(status_code: int, body: ErrorResponse) -> JSONResponse:
@@ -39,7 +46,21 @@ def register_error_handlers(app: FastAPI) -> None:
         response.headers.update(error.headers or {})
         return response
 
+    @app.exception_handler(SQLAlchemyError)
+    @app.exception_handler(OSError)
+    async def handle_database_error(_request: Request, error: Exception) -> JSONResponse:
+        if not is_transient_database_error(error):
+            raise error
+        logger.warning("service_unavailable", exc_info=error)
+        body = ErrorResponse(code="service_unavailable", message="Temporary failure; retry")
+        response = build_error_response(HTTPStatus.SERVICE_UNAVAILABLE, body)
+        response.headers["Retry-After"] = str(RETRY_AFTER_SECONDS)
+        return response
+
+    # Runs outside every middleware. Starlette then raises the error again, and Uvicorn logs it.
     @app.exception_handler(Exception)
-    async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:
+    async def handle_unexpected_error(request: Request, _error: Exception) -> JSONResponse:
         body = ErrorResponse(code="internal_error", message="Unexpected server error")
-        return build_error_response(HTTPStatus.INTERNAL_SERVER_ERROR, body)
+        response = build_error_response(HTTPStatus.INTERNAL_SERVER_ERROR, body)
+        response.headers[REQUEST_ID_HEADER] = request.state.request_id
+        return response
