@@ -3,8 +3,7 @@ from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field
-from pydantic.experimental.missing_sentinel import MISSING
+from pydantic import MISSING, Field
 
 from rondo.models.products import BillingPeriod, ProductStatus, ProductType
 from rondo.schemas.base import Cents, Name, Paragraph, Schema
@@ -27,7 +26,7 @@ class CreateProductRequest(Schema):
     credits: Credits | None = None
     validity_days: ValidityDays | None = None
     billing_period: BillingPeriod | None = None
-    category_ids: CategoryIds = []
+    category_ids: CategoryIds = Field(default_factory=list)
     min_commitment_periods: CommitmentPeriods = 0
     weekly_booking_limit: WeeklyBookingLimit | None = None
     cancel_notice_days: NoticeDays = 0
