@@ -18,6 +18,77 @@ const injectedRtkApi = api.injectEndpoints({
     signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
       query: () => ({ url: `/auth/signout`, method: "POST" }),
     }),
+    getBookingOptions: build.query<
+      GetBookingOptionsApiResponse,
+      GetBookingOptionsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/events/${encodeURIComponent(String(queryArg.eventId))}/booking-options`,
+        params: {
+          clientId: queryArg.clientId,
+        },
+      }),
+    }),
+    createBooking: build.mutation<
+      CreateBookingApiResponse,
+      CreateBookingApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/bookings`,
+        method: "POST",
+        body: queryArg.bookingRequest,
+        headers: {
+          "Idempotency-Key": queryArg["Idempotency-Key"],
+        },
+      }),
+    }),
+    createWalkIn: build.mutation<CreateWalkInApiResponse, CreateWalkInApiArg>({
+      query: (queryArg) => ({
+        url: `/events/${encodeURIComponent(String(queryArg.eventId))}/walk-ins`,
+        method: "POST",
+        body: queryArg.walkInRequest,
+        headers: {
+          "Idempotency-Key": queryArg["Idempotency-Key"],
+        },
+      }),
+    }),
+    cancelBooking: build.mutation<
+      CancelBookingApiResponse,
+      CancelBookingApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/bookings/${encodeURIComponent(String(queryArg.bookingId))}/cancel`,
+        method: "POST",
+        body: queryArg.request,
+      }),
+    }),
+    listMyBookings: build.query<
+      ListMyBookingsApiResponse,
+      ListMyBookingsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/me/bookings`,
+        params: {
+          scope: queryArg.scope,
+          studioId: queryArg.studioId,
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    listClientBookings: build.query<
+      ListClientBookingsApiResponse,
+      ListClientBookingsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/clients/${encodeURIComponent(String(queryArg.clientId))}/bookings`,
+        params: {
+          scope: queryArg.scope,
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
     getCalendarFeed: build.query<
       GetCalendarFeedApiResponse,
       GetCalendarFeedApiArg
@@ -36,6 +107,47 @@ const injectedRtkApi = api.injectEndpoints({
     >({
       query: () => ({ url: `/me/calendar-feed`, method: "DELETE" }),
     }),
+    listCategories: build.query<
+      ListCategoriesApiResponse,
+      ListCategoriesApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/categories`,
+        params: {
+          studioId: queryArg.studioId,
+        },
+      }),
+    }),
+    createCategory: build.mutation<
+      CreateCategoryApiResponse,
+      CreateCategoryApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/categories`,
+        method: "POST",
+        body: queryArg.createCategoryRequest,
+      }),
+    }),
+    updateCategory: build.mutation<
+      UpdateCategoryApiResponse,
+      UpdateCategoryApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/categories/${encodeURIComponent(String(queryArg.categoryId))}`,
+        method: "PATCH",
+        body: queryArg.updateCategoryRequest,
+      }),
+    }),
+    reorderCategories: build.mutation<
+      ReorderCategoriesApiResponse,
+      ReorderCategoriesApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/categories/order`,
+        method: "PUT",
+        body: queryArg.reorderCategoriesRequest,
+      }),
+    }),
     getChecklist: build.query<GetChecklistApiResponse, GetChecklistApiArg>({
       query: (queryArg) => ({
         url: `/studios/${encodeURIComponent(String(queryArg.studioId))}/checklist`,
@@ -51,6 +163,105 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.updateChecklistRequest,
       }),
     }),
+    listClientActions: build.query<
+      ListClientActionsApiResponse,
+      ListClientActionsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/clients/${encodeURIComponent(String(queryArg.clientId))}/actions`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    saveClientNote: build.mutation<
+      SaveClientNoteApiResponse,
+      SaveClientNoteApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/clients/${encodeURIComponent(String(queryArg.clientId))}/note`,
+        method: "PUT",
+        body: queryArg.clientNoteRequest,
+        headers: {
+          "Idempotency-Key": queryArg["Idempotency-Key"],
+        },
+      }),
+    }),
+    grantCredits: build.mutation<GrantCreditsApiResponse, GrantCreditsApiArg>({
+      query: (queryArg) => ({
+        url: `/clients/${encodeURIComponent(String(queryArg.clientId))}/credit-grants`,
+        method: "POST",
+        body: queryArg.creditGrantRequest,
+        headers: {
+          "Idempotency-Key": queryArg["Idempotency-Key"],
+        },
+      }),
+    }),
+    adjustCredits: build.mutation<
+      AdjustCreditsApiResponse,
+      AdjustCreditsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/entitlements/${encodeURIComponent(String(queryArg.entitlementId))}/adjustments`,
+        method: "POST",
+        body: queryArg.creditAdjustmentRequest,
+        headers: {
+          "Idempotency-Key": queryArg["Idempotency-Key"],
+        },
+      }),
+    }),
+    extendValidity: build.mutation<
+      ExtendValidityApiResponse,
+      ExtendValidityApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/entitlements/${encodeURIComponent(String(queryArg.entitlementId))}/extensions`,
+        method: "POST",
+        body: queryArg.validityExtensionRequest,
+        headers: {
+          "Idempotency-Key": queryArg["Idempotency-Key"],
+        },
+      }),
+    }),
+    uploadClientImport: build.mutation<
+      UploadClientImportApiResponse,
+      UploadClientImportApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/client-imports`,
+        method: "POST",
+        body: queryArg.bodyUploadClientImport,
+      }),
+    }),
+    previewClientImport: build.mutation<
+      PreviewClientImportApiResponse,
+      PreviewClientImportApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/client-imports/${encodeURIComponent(String(queryArg.importId))}/preview`,
+        method: "POST",
+        body: queryArg.importOptionsRequest,
+      }),
+    }),
+    applyClientImport: build.mutation<
+      ApplyClientImportApiResponse,
+      ApplyClientImportApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/client-imports/${encodeURIComponent(String(queryArg.importId))}/apply`,
+        method: "POST",
+        body: queryArg.applyImportRequest,
+      }),
+    }),
+    getClientImportProgress: build.query<
+      GetClientImportProgressApiResponse,
+      GetClientImportProgressApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/client-imports/${encodeURIComponent(String(queryArg.importId))}/progress`,
+      }),
+    }),
     listClients: build.query<ListClientsApiResponse, ListClientsApiArg>({
       query: (queryArg) => ({
         url: `/clients`,
@@ -61,9 +272,152 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    addClient: build.mutation<AddClientApiResponse, AddClientApiArg>({
+      query: (queryArg) => ({
+        url: `/clients`,
+        method: "POST",
+        body: queryArg.addClientRequest,
+        headers: {
+          "Idempotency-Key": queryArg["Idempotency-Key"],
+        },
+      }),
+    }),
     getClient: build.query<GetClientApiResponse, GetClientApiArg>({
       query: (queryArg) => ({
         url: `/clients/${encodeURIComponent(String(queryArg.clientId))}`,
+      }),
+    }),
+    updateClient: build.mutation<UpdateClientApiResponse, UpdateClientApiArg>({
+      query: (queryArg) => ({
+        url: `/clients/${encodeURIComponent(String(queryArg.clientId))}`,
+        method: "PUT",
+        body: queryArg.clientDetailsRequest,
+      }),
+    }),
+    inviteClient: build.mutation<InviteClientApiResponse, InviteClientApiArg>({
+      query: (queryArg) => ({
+        url: `/clients/${encodeURIComponent(String(queryArg.clientId))}/invite`,
+        method: "POST",
+      }),
+    }),
+    listClosures: build.query<ListClosuresApiResponse, ListClosuresApiArg>({
+      query: (queryArg) => ({
+        url: `/closures`,
+        params: {
+          studioId: queryArg.studioId,
+        },
+      }),
+    }),
+    createClosure: build.mutation<
+      CreateClosureApiResponse,
+      CreateClosureApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/closures`,
+        method: "POST",
+        body: queryArg.closureRequest,
+      }),
+    }),
+    previewClosure: build.mutation<
+      PreviewClosureApiResponse,
+      PreviewClosureApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/closures/preview`,
+        method: "POST",
+        body: queryArg.closureRequest,
+      }),
+    }),
+    deleteClosure: build.mutation<
+      DeleteClosureApiResponse,
+      DeleteClosureApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/closures/${encodeURIComponent(String(queryArg.closureId))}`,
+        method: "DELETE",
+      }),
+    }),
+    listMyEntitlements: build.query<
+      ListMyEntitlementsApiResponse,
+      ListMyEntitlementsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/me/entitlements`,
+        params: {
+          scope: queryArg.scope,
+          studioId: queryArg.studioId,
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    listClientEntitlements: build.query<
+      ListClientEntitlementsApiResponse,
+      ListClientEntitlementsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/clients/${encodeURIComponent(String(queryArg.clientId))}/entitlements`,
+        params: {
+          scope: queryArg.scope,
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    getEntitlement: build.query<
+      GetEntitlementApiResponse,
+      GetEntitlementApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/entitlements/${encodeURIComponent(String(queryArg.entitlementId))}`,
+      }),
+    }),
+    createEvent: build.mutation<CreateEventApiResponse, CreateEventApiArg>({
+      query: (queryArg) => ({
+        url: `/events`,
+        method: "POST",
+        body: queryArg.createEventRequest,
+        headers: {
+          "Idempotency-Key": queryArg["Idempotency-Key"],
+        },
+      }),
+    }),
+    listEvents: build.query<ListEventsApiResponse, ListEventsApiArg>({
+      query: (queryArg) => ({
+        url: `/events`,
+        params: {
+          studioId: queryArg.studioId,
+          from: queryArg["from"],
+          to: queryArg.to,
+          categoryId: queryArg.categoryId,
+        },
+      }),
+    }),
+    updateEvent: build.mutation<UpdateEventApiResponse, UpdateEventApiArg>({
+      query: (queryArg) => ({
+        url: `/events/${encodeURIComponent(String(queryArg.eventId))}`,
+        method: "PATCH",
+        body: queryArg.updateEventRequest,
+      }),
+    }),
+    getEvent: build.query<GetEventApiResponse, GetEventApiArg>({
+      query: (queryArg) => ({
+        url: `/events/${encodeURIComponent(String(queryArg.eventId))}`,
+      }),
+    }),
+    cancelEvent: build.mutation<CancelEventApiResponse, CancelEventApiArg>({
+      query: (queryArg) => ({
+        url: `/events/${encodeURIComponent(String(queryArg.eventId))}/cancel`,
+        method: "POST",
+        body: queryArg.request,
+      }),
+    }),
+    getEventSeries: build.query<
+      GetEventSeriesApiResponse,
+      GetEventSeriesApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/events/${encodeURIComponent(String(queryArg.eventId))}/series`,
       }),
     }),
     listNotifications: build.query<
@@ -308,6 +662,205 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/purchases/${encodeURIComponent(String(queryArg.purchaseId))}/receipts`,
       }),
     }),
+    getRoster: build.query<GetRosterApiResponse, GetRosterApiArg>({
+      query: (queryArg) => ({
+        url: `/events/${encodeURIComponent(String(queryArg.eventId))}/roster`,
+      }),
+    }),
+    setAttendance: build.mutation<
+      SetAttendanceApiResponse,
+      SetAttendanceApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/bookings/${encodeURIComponent(String(queryArg.bookingId))}/attendance`,
+        method: "PUT",
+        body: queryArg.setAttendanceRequest,
+      }),
+    }),
+    checkInAll: build.mutation<CheckInAllApiResponse, CheckInAllApiArg>({
+      query: (queryArg) => ({
+        url: `/events/${encodeURIComponent(String(queryArg.eventId))}/check-in`,
+        method: "POST",
+      }),
+    }),
+    sendRosterMessage: build.mutation<
+      SendRosterMessageApiResponse,
+      SendRosterMessageApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/events/${encodeURIComponent(String(queryArg.eventId))}/messages`,
+        method: "POST",
+        body: queryArg.rosterMessageRequest,
+      }),
+    }),
+    getReadyDebits: build.query<
+      GetReadyDebitsApiResponse,
+      GetReadyDebitsApiArg
+    >({
+      query: () => ({ url: `/sepa/ready-debits` }),
+    }),
+    listDirectDebits: build.query<
+      ListDirectDebitsApiResponse,
+      ListDirectDebitsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/sepa/debits`,
+        params: {
+          batchId: queryArg.batchId,
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    listSepaBatches: build.query<
+      ListSepaBatchesApiResponse,
+      ListSepaBatchesApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/sepa/batches`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    createSepaBatch: build.mutation<
+      CreateSepaBatchApiResponse,
+      CreateSepaBatchApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/sepa/batches`,
+        method: "POST",
+        headers: {
+          "Idempotency-Key": queryArg["Idempotency-Key"],
+        },
+      }),
+    }),
+    getSepaBatch: build.query<GetSepaBatchApiResponse, GetSepaBatchApiArg>({
+      query: (queryArg) => ({
+        url: `/sepa/batches/${encodeURIComponent(String(queryArg.batchId))}`,
+      }),
+    }),
+    downloadSepaBatchFile: build.query<
+      DownloadSepaBatchFileApiResponse,
+      DownloadSepaBatchFileApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/sepa/batches/${encodeURIComponent(String(queryArg.batchId))}/file`,
+      }),
+    }),
+    markSepaBatchSent: build.mutation<
+      MarkSepaBatchSentApiResponse,
+      MarkSepaBatchSentApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/sepa/batches/${encodeURIComponent(String(queryArg.batchId))}/mark-sent`,
+        method: "POST",
+      }),
+    }),
+    discardSepaBatch: build.mutation<
+      DiscardSepaBatchApiResponse,
+      DiscardSepaBatchApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/sepa/batches/${encodeURIComponent(String(queryArg.batchId))}/discard`,
+        method: "POST",
+      }),
+    }),
+    rejectSepaBatch: build.mutation<
+      RejectSepaBatchApiResponse,
+      RejectSepaBatchApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/sepa/batches/${encodeURIComponent(String(queryArg.batchId))}/reject`,
+        method: "POST",
+      }),
+    }),
+    getSepaSetup: build.query<GetSepaSetupApiResponse, GetSepaSetupApiArg>({
+      query: () => ({ url: `/sepa/creditor` }),
+    }),
+    saveSepaCreditor: build.mutation<
+      SaveSepaCreditorApiResponse,
+      SaveSepaCreditorApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/sepa/creditor`,
+        method: "PUT",
+        body: queryArg.creditorRequest,
+      }),
+    }),
+    getMandateOffer: build.query<
+      GetMandateOfferApiResponse,
+      GetMandateOfferApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/sepa/mandate-offer`,
+        params: {
+          studioId: queryArg.studioId,
+        },
+      }),
+    }),
+    getMandate: build.query<GetMandateApiResponse, GetMandateApiArg>({
+      query: (queryArg) => ({
+        url: `/sepa/mandates/${encodeURIComponent(String(queryArg.methodId))}`,
+      }),
+    }),
+    listReturnReasons: build.query<
+      ListReturnReasonsApiResponse,
+      ListReturnReasonsApiArg
+    >({
+      query: () => ({ url: `/sepa/return-reasons` }),
+    }),
+    previewSepaReturns: build.mutation<
+      PreviewSepaReturnsApiResponse,
+      PreviewSepaReturnsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/sepa/returns/preview`,
+        method: "POST",
+        body: queryArg.bodyPreviewSepaReturns,
+      }),
+    }),
+    recordSepaReturns: build.mutation<
+      RecordSepaReturnsApiResponse,
+      RecordSepaReturnsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/sepa/returns`,
+        method: "POST",
+        body: queryArg.recordReturnsRequest,
+      }),
+    }),
+    startStandingBooking: build.mutation<
+      StartStandingBookingApiResponse,
+      StartStandingBookingApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/standing-bookings`,
+        method: "POST",
+        body: queryArg.standingBookingRequest,
+      }),
+    }),
+    stopStandingBooking: build.mutation<
+      StopStandingBookingApiResponse,
+      StopStandingBookingApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/standing-bookings/${encodeURIComponent(String(queryArg.standingBookingId))}`,
+        method: "DELETE",
+      }),
+    }),
+    listMyStandingBookings: build.query<
+      ListMyStandingBookingsApiResponse,
+      ListMyStandingBookingsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/me/standing-bookings`,
+        params: {
+          studioId: queryArg.studioId,
+        },
+      }),
+    }),
     listStudios: build.query<ListStudiosApiResponse, ListStudiosApiArg>({
       query: () => ({ url: `/studios` }),
     }),
@@ -335,6 +888,32 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    joinWaitlist: build.mutation<JoinWaitlistApiResponse, JoinWaitlistApiArg>({
+      query: (queryArg) => ({
+        url: `/events/${encodeURIComponent(String(queryArg.eventId))}/waitlist`,
+        method: "POST",
+      }),
+    }),
+    leaveWaitlist: build.mutation<
+      LeaveWaitlistApiResponse,
+      LeaveWaitlistApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/events/${encodeURIComponent(String(queryArg.eventId))}/waitlist`,
+        method: "DELETE",
+      }),
+    }),
+    listMyWaitlist: build.query<
+      ListMyWaitlistApiResponse,
+      ListMyWaitlistApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/me/waitlist`,
+        params: {
+          studioId: queryArg.studioId,
+        },
+      }),
+    }),
   }),
   overrideExisting: false,
 });
@@ -351,6 +930,47 @@ export type SignInApiArg = {
 };
 export type SignOutApiResponse = unknown;
 export type SignOutApiArg = void;
+export type GetBookingOptionsApiResponse =
+  /** status 200 Successful Response */ BookingOptionsResponse;
+export type GetBookingOptionsApiArg = {
+  eventId: string;
+  clientId?: string | null;
+};
+export type CreateBookingApiResponse =
+  /** status 201 Successful Response */ BookingResponse;
+export type CreateBookingApiArg = {
+  "Idempotency-Key"?: string | null;
+  bookingRequest: BookingRequest;
+};
+export type CreateWalkInApiResponse =
+  /** status 201 Successful Response */ BookingResponse;
+export type CreateWalkInApiArg = {
+  eventId: string;
+  "Idempotency-Key"?: string | null;
+  walkInRequest: WalkInRequest;
+};
+export type CancelBookingApiResponse =
+  /** status 200 Successful Response */ BookingResponse;
+export type CancelBookingApiArg = {
+  bookingId: string;
+  request: CancelBookingRequest | null;
+};
+export type ListMyBookingsApiResponse =
+  /** status 200 Successful Response */ PageBookingListItem;
+export type ListMyBookingsApiArg = {
+  scope?: BookingScope;
+  studioId?: string | null;
+  cursor?: string | null;
+  limit?: number;
+};
+export type ListClientBookingsApiResponse =
+  /** status 200 Successful Response */ PageBookingListItem;
+export type ListClientBookingsApiArg = {
+  clientId: string;
+  scope?: BookingScope;
+  cursor?: string | null;
+  limit?: number;
+};
 export type GetCalendarFeedApiResponse =
   /** status 200 Successful Response */ CalendarFeedResponse;
 export type GetCalendarFeedApiArg = void;
@@ -359,6 +979,27 @@ export type CreateCalendarFeedApiResponse =
 export type CreateCalendarFeedApiArg = void;
 export type RevokeCalendarFeedApiResponse = unknown;
 export type RevokeCalendarFeedApiArg = void;
+export type ListCategoriesApiResponse =
+  /** status 200 Successful Response */ PageCategoryResponse;
+export type ListCategoriesApiArg = {
+  studioId?: string | null;
+};
+export type CreateCategoryApiResponse =
+  /** status 201 Successful Response */ CategoryResponse;
+export type CreateCategoryApiArg = {
+  createCategoryRequest: CreateCategoryRequest;
+};
+export type UpdateCategoryApiResponse =
+  /** status 200 Successful Response */ CategoryResponse;
+export type UpdateCategoryApiArg = {
+  categoryId: string;
+  updateCategoryRequest: UpdateCategoryRequest;
+};
+export type ReorderCategoriesApiResponse =
+  /** status 200 Successful Response */ PageCategoryResponse;
+export type ReorderCategoriesApiArg = {
+  reorderCategoriesRequest: ReorderCategoriesRequest;
+};
 export type GetChecklistApiResponse =
   /** status 200 Successful Response */ ChecklistResponse;
 export type GetChecklistApiArg = {
@@ -370,6 +1011,63 @@ export type UpdateChecklistApiArg = {
   studioId: string;
   updateChecklistRequest: UpdateChecklistRequest;
 };
+export type ListClientActionsApiResponse =
+  /** status 200 Successful Response */ PageClientActionResponse;
+export type ListClientActionsApiArg = {
+  clientId: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type SaveClientNoteApiResponse =
+  /** status 200 Successful Response */ ClientResponse;
+export type SaveClientNoteApiArg = {
+  clientId: string;
+  "Idempotency-Key"?: string | null;
+  clientNoteRequest: ClientNoteRequest;
+};
+export type GrantCreditsApiResponse =
+  /** status 201 Successful Response */ ClientActionResponse;
+export type GrantCreditsApiArg = {
+  clientId: string;
+  "Idempotency-Key"?: string | null;
+  creditGrantRequest: CreditGrantRequest;
+};
+export type AdjustCreditsApiResponse =
+  /** status 201 Successful Response */ ClientActionResponse;
+export type AdjustCreditsApiArg = {
+  entitlementId: string;
+  "Idempotency-Key"?: string | null;
+  creditAdjustmentRequest: CreditAdjustmentRequest;
+};
+export type ExtendValidityApiResponse =
+  /** status 201 Successful Response */ ClientActionResponse;
+export type ExtendValidityApiArg = {
+  entitlementId: string;
+  "Idempotency-Key"?: string | null;
+  validityExtensionRequest: ValidityExtensionRequest;
+};
+export type UploadClientImportApiResponse =
+  /** status 201 Successful Response */ ClientImportResponse;
+export type UploadClientImportApiArg = {
+  bodyUploadClientImport: BodyUploadClientImport;
+};
+export type PreviewClientImportApiResponse =
+  /** status 200 Successful Response */ ImportPreviewResponse;
+export type PreviewClientImportApiArg = {
+  importId: string;
+  importOptionsRequest: ImportOptionsRequest;
+};
+export type ApplyClientImportApiResponse =
+  /** status 200 Successful Response */ ImportCounts;
+export type ApplyClientImportApiArg = {
+  importId: string;
+  applyImportRequest: ApplyImportRequest;
+};
+export type GetClientImportProgressApiResponse =
+  /** status 200 Successful Response */ ImportProgressResponse;
+export type GetClientImportProgressApiArg = {
+  importId: string;
+};
 export type ListClientsApiResponse =
   /** status 200 Successful Response */ PageClientSummaryResponse;
 export type ListClientsApiArg = {
@@ -377,10 +1075,103 @@ export type ListClientsApiArg = {
   cursor?: string | null;
   limit?: number;
 };
+export type AddClientApiResponse =
+  /** status 201 Successful Response */ ClientResponse;
+export type AddClientApiArg = {
+  "Idempotency-Key"?: string | null;
+  addClientRequest: AddClientRequest;
+};
 export type GetClientApiResponse =
   /** status 200 Successful Response */ ClientResponse;
 export type GetClientApiArg = {
   clientId: string;
+};
+export type UpdateClientApiResponse =
+  /** status 200 Successful Response */ ClientResponse;
+export type UpdateClientApiArg = {
+  clientId: string;
+  clientDetailsRequest: ClientDetailsRequest;
+};
+export type InviteClientApiResponse =
+  /** status 200 Successful Response */ ClientResponse;
+export type InviteClientApiArg = {
+  clientId: string;
+};
+export type ListClosuresApiResponse =
+  /** status 200 Successful Response */ PageClosureResponse;
+export type ListClosuresApiArg = {
+  studioId?: string | null;
+};
+export type CreateClosureApiResponse =
+  /** status 201 Successful Response */ ClosureResponse;
+export type CreateClosureApiArg = {
+  closureRequest: ClosureRequest;
+};
+export type PreviewClosureApiResponse =
+  /** status 200 Successful Response */ CancellationImpact;
+export type PreviewClosureApiArg = {
+  closureRequest: ClosureRequest;
+};
+export type DeleteClosureApiResponse = unknown;
+export type DeleteClosureApiArg = {
+  closureId: string;
+};
+export type ListMyEntitlementsApiResponse =
+  /** status 200 Successful Response */ PageEntitlementResponse;
+export type ListMyEntitlementsApiArg = {
+  scope?: EntitlementScope;
+  studioId?: string | null;
+  cursor?: string | null;
+  limit?: number;
+};
+export type ListClientEntitlementsApiResponse =
+  /** status 200 Successful Response */ PageEntitlementResponse;
+export type ListClientEntitlementsApiArg = {
+  clientId: string;
+  scope?: EntitlementScope;
+  cursor?: string | null;
+  limit?: number;
+};
+export type GetEntitlementApiResponse =
+  /** status 200 Successful Response */ EntitlementDetailResponse;
+export type GetEntitlementApiArg = {
+  entitlementId: string;
+};
+export type CreateEventApiResponse =
+  /** status 201 Successful Response */ EventResponse;
+export type CreateEventApiArg = {
+  "Idempotency-Key"?: string | null;
+  createEventRequest: CreateEventRequest;
+};
+export type ListEventsApiResponse =
+  /** status 200 Successful Response */ PageEventResponse;
+export type ListEventsApiArg = {
+  studioId?: string | null;
+  from?: string | null;
+  to?: string | null;
+  categoryId?: string | null;
+};
+export type UpdateEventApiResponse =
+  /** status 200 Successful Response */ EventResponse;
+export type UpdateEventApiArg = {
+  eventId: string;
+  updateEventRequest: UpdateEventRequest;
+};
+export type GetEventApiResponse =
+  /** status 200 Successful Response */ EventDetailResponse;
+export type GetEventApiArg = {
+  eventId: string;
+};
+export type CancelEventApiResponse =
+  /** status 200 Successful Response */ EventResponse;
+export type CancelEventApiArg = {
+  eventId: string;
+  request: CancelEventRequest | null;
+};
+export type GetEventSeriesApiResponse =
+  /** status 200 Successful Response */ EventSeriesResponse;
+export type GetEventSeriesApiArg = {
+  eventId: string;
 };
 export type ListNotificationsApiResponse =
   /** status 200 Successful Response */ PageNotificationResponse;
@@ -519,6 +1310,116 @@ export type ListReceiptsApiResponse =
 export type ListReceiptsApiArg = {
   purchaseId: string;
 };
+export type GetRosterApiResponse =
+  /** status 200 Successful Response */ RosterResponse;
+export type GetRosterApiArg = {
+  eventId: string;
+};
+export type SetAttendanceApiResponse = unknown;
+export type SetAttendanceApiArg = {
+  bookingId: string;
+  setAttendanceRequest: SetAttendanceRequest;
+};
+export type CheckInAllApiResponse = unknown;
+export type CheckInAllApiArg = {
+  eventId: string;
+};
+export type SendRosterMessageApiResponse =
+  /** status 201 Successful Response */ RosterMessageResponse;
+export type SendRosterMessageApiArg = {
+  eventId: string;
+  rosterMessageRequest: RosterMessageRequest;
+};
+export type GetReadyDebitsApiResponse =
+  /** status 200 Successful Response */ ReadyDebitsResponse;
+export type GetReadyDebitsApiArg = void;
+export type ListDirectDebitsApiResponse =
+  /** status 200 Successful Response */ PageDebitResponse;
+export type ListDirectDebitsApiArg = {
+  batchId?: string | null;
+  cursor?: string | null;
+  limit?: number;
+};
+export type ListSepaBatchesApiResponse =
+  /** status 200 Successful Response */ PageBatchResponse;
+export type ListSepaBatchesApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type CreateSepaBatchApiResponse =
+  /** status 201 Successful Response */ BatchResponse;
+export type CreateSepaBatchApiArg = {
+  "Idempotency-Key"?: string | null;
+};
+export type GetSepaBatchApiResponse =
+  /** status 200 Successful Response */ BatchResponse;
+export type GetSepaBatchApiArg = {
+  batchId: string;
+};
+export type DownloadSepaBatchFileApiResponse = unknown;
+export type DownloadSepaBatchFileApiArg = {
+  batchId: string;
+};
+export type MarkSepaBatchSentApiResponse =
+  /** status 200 Successful Response */ BatchResponse;
+export type MarkSepaBatchSentApiArg = {
+  batchId: string;
+};
+export type DiscardSepaBatchApiResponse =
+  /** status 200 Successful Response */ BatchResponse;
+export type DiscardSepaBatchApiArg = {
+  batchId: string;
+};
+export type RejectSepaBatchApiResponse =
+  /** status 200 Successful Response */ BatchResponse;
+export type RejectSepaBatchApiArg = {
+  batchId: string;
+};
+export type GetSepaSetupApiResponse =
+  /** status 200 Successful Response */ SepaSetupResponse;
+export type GetSepaSetupApiArg = void;
+export type SaveSepaCreditorApiResponse =
+  /** status 200 Successful Response */ SepaSetupResponse;
+export type SaveSepaCreditorApiArg = {
+  creditorRequest: CreditorRequest;
+};
+export type GetMandateOfferApiResponse =
+  /** status 200 Successful Response */ MandateOfferResponse;
+export type GetMandateOfferApiArg = {
+  studioId?: string | null;
+};
+export type GetMandateApiResponse =
+  /** status 200 Successful Response */ MandateResponse;
+export type GetMandateApiArg = {
+  methodId: string;
+};
+export type ListReturnReasonsApiResponse =
+  /** status 200 Successful Response */ PageReturnReason;
+export type ListReturnReasonsApiArg = void;
+export type PreviewSepaReturnsApiResponse =
+  /** status 200 Successful Response */ ReturnsPreviewResponse;
+export type PreviewSepaReturnsApiArg = {
+  bodyPreviewSepaReturns: BodyPreviewSepaReturns;
+};
+export type RecordSepaReturnsApiResponse =
+  /** status 200 Successful Response */ RecordReturnsResponse;
+export type RecordSepaReturnsApiArg = {
+  recordReturnsRequest: RecordReturnsRequest;
+};
+export type StartStandingBookingApiResponse =
+  /** status 201 Successful Response */ StandingBookingStartResponse;
+export type StartStandingBookingApiArg = {
+  standingBookingRequest: StandingBookingRequest;
+};
+export type StopStandingBookingApiResponse = unknown;
+export type StopStandingBookingApiArg = {
+  standingBookingId: string;
+};
+export type ListMyStandingBookingsApiResponse =
+  /** status 200 Successful Response */ PageStandingBookingResponse;
+export type ListMyStandingBookingsApiArg = {
+  studioId?: string | null;
+};
 export type ListStudiosApiResponse =
   /** status 200 Successful Response */ PageStudioResponse;
 export type ListStudiosApiArg = void;
@@ -537,6 +1438,20 @@ export type ListTimezonesApiResponse =
   /** status 200 Successful Response */ PageTimezoneResponse;
 export type ListTimezonesApiArg = {
   locale?: Locale;
+};
+export type JoinWaitlistApiResponse =
+  /** status 201 Successful Response */ EventResponse;
+export type JoinWaitlistApiArg = {
+  eventId: string;
+};
+export type LeaveWaitlistApiResponse = unknown;
+export type LeaveWaitlistApiArg = {
+  eventId: string;
+};
+export type ListMyWaitlistApiResponse =
+  /** status 200 Successful Response */ PageEventResponse;
+export type ListMyWaitlistApiArg = {
+  studioId?: string | null;
 };
 export type Role = "client" | "coach";
 export type Locale = "en" | "fr" | "de" | "es" | "pt";
@@ -580,9 +1495,120 @@ export type SignInRequest = {
   email: string;
   password: string;
 };
+export type UnusableReason =
+  | "payment_overdue"
+  | "weekly_limit_reached"
+  | "subscription_paused"
+  | "category_not_covered"
+  | "no_credits_left"
+  | "subscription_ended"
+  | "entitlement_expired"
+  | "entitlement_not_started"
+  | "no_entitlement";
+export type EntitlementResponse = {
+  id: string;
+  clientId: string;
+  productId: string | null;
+  purchaseId: string | null;
+  subscriptionId: string | null;
+  name: string;
+  categoryIds: string[];
+  creditsTotal: number | null;
+  creditsUsed: number;
+  creditsLeft: number | null;
+  validFrom: string;
+  validUntil: string;
+  weeklyBookingLimit: number | null;
+  weeklyBookingCount: number | null;
+  unusableReason: UnusableReason | null;
+};
+export type BookingOptionsResponse = {
+  entitlements: EntitlementResponse[];
+  defaultEntitlementId: string | null;
+  unusableReason: UnusableReason | null;
+  unusableEntitlement: EntitlementResponse | null;
+};
+export type BookingStatus = "booked" | "attended" | "no_show" | "cancelled";
+export type BookingResponse = {
+  id: string;
+  eventId: string;
+  clientId: string;
+  entitlementId: string | null;
+  bookedBy: string;
+  status: BookingStatus;
+  complimentary: boolean;
+  holdsCredit: boolean;
+  createdAt: string;
+};
+export type BookingRequest = {
+  entitlementId?: string | null;
+  complimentary?: boolean;
+  eventId: string;
+  clientId?: string | null;
+};
+export type WalkInRequest = {
+  entitlementId?: string | null;
+  complimentary?: boolean;
+  clientId: string;
+};
+export type CancelBookingRequest = {
+  refundCredit?: boolean;
+};
+export type EventStatus = "scheduled" | "cancelled";
+export type BookingListItem = {
+  id: string;
+  eventId: string;
+  clientId: string;
+  entitlementId: string | null;
+  bookedBy: string;
+  status: BookingStatus;
+  complimentary: boolean;
+  holdsCredit: boolean;
+  createdAt: string;
+  studioId: string;
+  title: string;
+  location: string;
+  startAt: string;
+  endAt: string;
+  eventStatus: EventStatus;
+  categoryColor: string;
+  entitlementName: string | null;
+};
+export type PageBookingListItem = {
+  items: BookingListItem[];
+  nextCursor: string | null;
+};
+export type BookingScope = "all" | "upcoming" | "past";
 export type CalendarFeedResponse = {
   url: string | null;
   lastFetchedAt: string | null;
+};
+export type CategoryResponse = {
+  id: string;
+  studioId: string;
+  name: string;
+  color: string;
+  order: number;
+  archived: boolean;
+  photoUrl: string | null;
+  /** Scheduled events that have not started */
+  classCount: number;
+};
+export type PageCategoryResponse = {
+  items: CategoryResponse[];
+  nextCursor: string | null;
+};
+export type CreateCategoryRequest = {
+  name: string;
+  color?: string;
+};
+export type UpdateCategoryRequest = {
+  name?: string | null;
+  color?: string | null;
+  archived?: boolean | null;
+};
+export type ReorderCategoriesRequest = {
+  categoryIds: string[];
 };
 export type ChecklistResponse = {
   areDetailsConfirmed: boolean;
@@ -597,20 +1623,31 @@ export type UpdateChecklistRequest = {
   isJoinCodeShared?: boolean | null;
   isChecklistDismissed?: boolean | null;
 };
-export type ClientSummaryResponse = {
+export type ClientActionKind =
+  | "sale_recorded"
+  | "debt_settled"
+  | "credits_imported"
+  | "credits_adjusted"
+  | "validity_extended"
+  | "purchase_refunded"
+  | "subscription_ended"
+  | "subscription_paused"
+  | "note_updated";
+export type ClientActionResponse = {
   id: string;
-  name: string;
-  email: string | null;
-  phone: string;
-  photoUrl: string | null;
-  hasAccount: boolean;
-  creditsLeft: number;
-  hasUnlimitedCredits: boolean;
-  subscriptionName: string | null;
-  owedCents: number;
+  kind: ClientActionKind;
+  actorName: string;
+  reason: string;
+  subjectName: string | null;
+  entitlementId: string | null;
+  purchaseId: string | null;
+  subscriptionId: string | null;
+  creditsDelta: number | null;
+  validUntil: string | null;
+  createdAt: string;
 };
-export type PageClientSummaryResponse = {
-  items: ClientSummaryResponse[];
+export type PageClientActionResponse = {
+  items: ClientActionResponse[];
   nextCursor: string | null;
 };
 export type ClientResponse = {
@@ -630,6 +1667,311 @@ export type ClientResponse = {
   attendedCount: number;
   noShowCount: number;
   note: string;
+};
+export type ClientNoteRequest = {
+  note: string;
+};
+export type CreditGrantRequest = {
+  credits: number;
+  validUntil: string;
+  reason: string;
+};
+export type CreditAdjustmentRequest = {
+  creditsDelta: number;
+  reason: string;
+};
+export type ValidityExtensionRequest = {
+  validUntil: string;
+  reason: string;
+};
+export type ImportField =
+  | "name"
+  | "first_name"
+  | "last_name"
+  | "email"
+  | "phone"
+  | "credits"
+  | "expiry";
+export type ImportColumnResponse = {
+  index: number;
+  header: string;
+  samples: string[];
+  suggestedField: ImportField | null;
+};
+export type ClientImportResponse = {
+  id: string;
+  rowCount: number;
+  columns: ImportColumnResponse[];
+};
+export type BodyUploadClientImport = {
+  file: Blob;
+};
+export type PreviewRowResponse = {
+  rowNumber: number;
+  name: string;
+  email: string | null;
+  phone: string;
+  credits: number | null;
+  validUntil: string | null;
+  isNewClient: boolean;
+  isBalanceAdded: boolean;
+};
+export type RowErrorCode =
+  | "name_missing"
+  | "name_invalid"
+  | "name_too_long"
+  | "email_invalid"
+  | "phone_invalid"
+  | "credits_invalid"
+  | "expiry_invalid"
+  | "expiry_required"
+  | "duplicate_row"
+  | "email_shared"
+  | "other_row_invalid"
+  | "client_ambiguous";
+export type RowErrorResponse = {
+  rowNumber: number;
+  name: string;
+  code: RowErrorCode;
+  value: string;
+  otherRowNumber: number | null;
+};
+export type ImportPreviewResponse = {
+  newClientCount: number;
+  existingClientCount: number;
+  balanceCount: number;
+  creditCount: number;
+  skippedBalanceCount: number;
+  invalidRowCount: number;
+  invitationCount: number;
+  expiredBalanceCount: number;
+  defaultValidityCount: number;
+  rows: PreviewRowResponse[];
+  errors: RowErrorResponse[];
+};
+export type ColumnAssignment = {
+  index: number;
+  field: ImportField;
+};
+export type DateOrder = "day_first" | "month_first";
+export type ImportOptionsRequest = {
+  mapping: ColumnAssignment[];
+  dateOrder?: DateOrder | null;
+  defaultValidityDays?: number;
+};
+export type ImportCounts = {
+  newClientCount: number;
+  existingClientCount: number;
+  balanceCount: number;
+  creditCount: number;
+  skippedBalanceCount: number;
+  invalidRowCount: number;
+  invitationCount: number;
+};
+export type ApplyImportRequest = {
+  mapping: ColumnAssignment[];
+  dateOrder?: DateOrder | null;
+  defaultValidityDays?: number;
+  skipInvalidRows?: boolean;
+  sendInvitations?: boolean;
+};
+export type ImportProgressResponse = {
+  percent: number;
+};
+export type ClientSummaryResponse = {
+  id: string;
+  name: string;
+  email: string | null;
+  phone: string;
+  photoUrl: string | null;
+  hasAccount: boolean;
+  creditsLeft: number;
+  hasUnlimitedCredits: boolean;
+  subscriptionName: string | null;
+  owedCents: number;
+};
+export type PageClientSummaryResponse = {
+  items: ClientSummaryResponse[];
+  nextCursor: string | null;
+};
+export type AddClientRequest = {
+  name: string;
+  email?: string | null;
+  phone?: string;
+  sendInvitation?: boolean;
+};
+export type ClientDetailsRequest = {
+  name: string;
+  email?: string | null;
+  phone?: string;
+};
+export type ClosureResponse = {
+  id: string;
+  firstDay: string;
+  lastDay: string;
+  reason: string;
+};
+export type PageClosureResponse = {
+  items: ClosureResponse[];
+  nextCursor: string | null;
+};
+export type ClosureRequest = {
+  firstDay: string;
+  lastDay: string;
+  reason?: string;
+};
+export type CancellationImpact = {
+  classCount: number;
+  bookingCount: number;
+  clientCount: number;
+};
+export type PageEntitlementResponse = {
+  items: EntitlementResponse[];
+  nextCursor: string | null;
+};
+export type EntitlementScope = "all" | "current";
+export type CreditChangeResponse = {
+  id: string;
+  kind: ClientActionKind;
+  reason: string;
+  creditsDelta: number | null;
+  validUntil: string | null;
+  createdAt: string;
+};
+export type EntitlementDetailResponse = {
+  id: string;
+  clientId: string;
+  productId: string | null;
+  purchaseId: string | null;
+  subscriptionId: string | null;
+  name: string;
+  categoryIds: string[];
+  creditsTotal: number | null;
+  creditsUsed: number;
+  creditsLeft: number | null;
+  validFrom: string;
+  validUntil: string;
+  weeklyBookingLimit: number | null;
+  weeklyBookingCount: number | null;
+  unusableReason: UnusableReason | null;
+  categoryNames: string[];
+  upcomingBookings: BookingListItem[];
+  pastBookings: BookingListItem[];
+  changes: CreditChangeResponse[];
+};
+export type EventResponse = {
+  id: string;
+  studioId: string;
+  categoryId: string;
+  categoryName: string;
+  categoryColor: string;
+  categoryPhotoUrl: string | null;
+  seriesId: string | null;
+  title: string;
+  description: string;
+  location: string;
+  instructorName: string | null;
+  coachName: string;
+  startAt: string;
+  endAt: string;
+  durationMin: number;
+  capacity: number;
+  bookedCount: number;
+  spotsLeft: number;
+  waitlistCount: number;
+  cutoffHours: number;
+  cancelDeadline: string;
+  status: EventStatus;
+  attendedCount: number | null;
+  noShowCount: number | null;
+  myBookingId: string | null;
+  myBookingStatus: BookingStatus | null;
+  myWaitlistPosition: number | null;
+};
+export type Recurrence = {
+  /** Monday is 1. Includes the event's own day. */
+  weekdays: number[];
+  intervalWeeks?: number;
+  lastDay?: string | null;
+};
+export type CreateEventRequest = {
+  categoryId: string;
+  title: string;
+  description?: string;
+  location?: string;
+  instructorName?: string | null;
+  startAt: string;
+  durationMin?: number;
+  capacity: number;
+  cutoffHours?: number;
+  recurrence?: Recurrence | null;
+};
+export type PageEventResponse = {
+  items: EventResponse[];
+  nextCursor: string | null;
+};
+export type EditScope = "single" | "following";
+export type UpdateEventRequest = {
+  categoryId?: string | null;
+  title?: string | null;
+  description?: string | null;
+  location?: string | null;
+  instructorName?: string | null;
+  startAt?: string | null;
+  durationMin?: number | null;
+  capacity?: number | null;
+  cutoffHours?: number | null;
+  scope?: EditScope;
+  /** Starts a series, or changes its rule. Implies scope `following`. */
+  recurrence?: Recurrence | null;
+  /** Accepts that the new rule cancels events that have bookings */
+  allowCancellation?: boolean;
+};
+export type EventDetailResponse = {
+  id: string;
+  studioId: string;
+  categoryId: string;
+  categoryName: string;
+  categoryColor: string;
+  categoryPhotoUrl: string | null;
+  seriesId: string | null;
+  title: string;
+  description: string;
+  location: string;
+  instructorName: string | null;
+  coachName: string;
+  startAt: string;
+  endAt: string;
+  durationMin: number;
+  capacity: number;
+  bookedCount: number;
+  spotsLeft: number;
+  waitlistCount: number;
+  cutoffHours: number;
+  cancelDeadline: string;
+  status: EventStatus;
+  attendedCount: number | null;
+  noShowCount: number | null;
+  myBookingId: string | null;
+  myBookingStatus: BookingStatus | null;
+  myWaitlistPosition: number | null;
+  myEntitlementId: string | null;
+  myEntitlementName: string | null;
+  myStandingBookingId: string | null;
+  repeatWeekday: number | null;
+  repeatIntervalWeeks: number | null;
+};
+export type CancelEventRequest = {
+  scope?: EditScope;
+};
+export type EventSeriesResponse = {
+  id: string;
+  weekdays: number[];
+  intervalWeeks: number;
+  lastDay: string | null;
+  occurrenceDate: string;
+  /** This event and the following ones */
+  following: CancellationImpact;
 };
 export type NotificationTopic =
   | "class_changes"
@@ -866,6 +2208,206 @@ export type PageReceiptResponse = {
   items: ReceiptResponse[];
   nextCursor: string | null;
 };
+export type RosterEntry = {
+  bookingId: string;
+  clientId: string;
+  name: string;
+  photoUrl: string | null;
+  status: BookingStatus;
+  productName: string | null;
+  holdsCredit: boolean;
+  isFirstClass: boolean;
+  isLastCredit: boolean;
+  hasOverduePayment: boolean;
+};
+export type RosterWaitlistEntry = {
+  clientId: string;
+  name: string;
+  photoUrl: string | null;
+  position: number;
+};
+export type RosterResponse = {
+  hasStarted: boolean;
+  entries: RosterEntry[];
+  waitlist: RosterWaitlistEntry[];
+};
+export type SetAttendanceRequest = {
+  status: "booked" | "attended" | "no_show";
+};
+export type RosterMessageResponse = {
+  recipientCount: number;
+};
+export type RosterMessageRequest = {
+  text: string;
+  includeWaitlist?: boolean;
+};
+export type ReadyDebitsResponse = {
+  count: number;
+  totalCents: number;
+  collectionDate: string | null;
+};
+export type DebitStatus =
+  "ready" | "batched" | "sent" | "paid" | "returned" | "withdrawn";
+export type DebitResponse = {
+  id: string;
+  clientId: string;
+  clientName: string;
+  productName: string;
+  amountCents: number;
+  status: DebitStatus;
+  maskedIban: string;
+  paymentMethodId: string;
+  reference: string;
+  returnCode: string | null;
+};
+export type PageDebitResponse = {
+  items: DebitResponse[];
+  nextCursor: string | null;
+};
+export type BatchStatus = "unsent" | "sent" | "discarded" | "rejected";
+export type BatchResponse = {
+  id: string;
+  reference: string;
+  fileName: string;
+  status: BatchStatus;
+  collectionDate: string;
+  uploadDeadline: string;
+  isOutdated: boolean;
+  isSettled: boolean;
+  debitCount: number;
+  totalCents: number;
+  returnedCount: number;
+  returnedCents: number;
+  createdAt: string;
+  sentAt: string | null;
+  settlesAt: string | null;
+};
+export type PageBatchResponse = {
+  items: BatchResponse[];
+  nextCursor: string | null;
+};
+export type CreditorResponse = {
+  name: string;
+  identifier: string;
+  maskedIban: string;
+  bic: string | null;
+  street: string;
+  postalCode: string;
+  city: string;
+  country: string;
+};
+export type SepaSetupResponse = {
+  creditor: CreditorResponse | null;
+  isIdentifierLocked: boolean;
+};
+export type CreditorRequest = {
+  name: string;
+  identifier: string;
+  iban?: string | null;
+  bic?: string | null;
+  street: string;
+  postalCode: string;
+  city: string;
+  country: string;
+};
+export type MandateOfferResponse = {
+  creditorName: string;
+  creditorAddress: string;
+  creditorIdentifier: string;
+  text: string;
+  isCreditorOutsideEea: boolean;
+};
+export type MandateResponse = {
+  creditorName: string;
+  creditorAddress: string;
+  creditorIdentifier: string;
+  text: string;
+  reference: string;
+  holderName: string;
+  maskedIban: string;
+  acceptedAt: string;
+  isActive: boolean;
+};
+export type ReturnAction = "retry" | "disable_mandate" | "contact_client";
+export type ReturnReason = {
+  code: string | null;
+  action: ReturnAction;
+};
+export type PageReturnReason = {
+  items: ReturnReason[];
+  nextCursor: string | null;
+};
+export type MatchedReturn = {
+  debit: DebitResponse;
+  reason: ReturnReason;
+};
+export type RejectedBatch = {
+  batchId: string;
+  collectionDate: string;
+  totalCents: number;
+};
+export type MismatchCause =
+  | "not_found"
+  | "ambiguous"
+  | "details_differ"
+  | "batch_not_sent"
+  | "not_booked"
+  | "duplicate_file";
+export type UnmatchedReturn = {
+  cause: MismatchCause;
+  reference: string | null;
+  debtorName: string | null;
+  amountCents: number | null;
+  bookingDate: string | null;
+  code: string | null;
+};
+export type ReturnsPreviewResponse = {
+  matches: MatchedReturn[];
+  rejectedBatches: RejectedBatch[];
+  unmatched: UnmatchedReturn[];
+  alreadyRecordedCount: number;
+  creditedCents: number;
+};
+export type BodyPreviewSepaReturns = {
+  file: Blob;
+};
+export type RecordReturnsResponse = {
+  recordedCount: number;
+};
+export type ReturnRequest = {
+  debitId: string;
+  code: string | null;
+};
+export type RecordReturnsRequest = {
+  returns: ReturnRequest[];
+};
+export type StandingOutcome = "booked" | "waitlisted" | "not_booked";
+export type StandingAttemptResponse = {
+  eventId: string;
+  startAt: string;
+  outcome: StandingOutcome;
+  unusableReason: UnusableReason | null;
+};
+export type StandingBookingStartResponse = {
+  id: string;
+  attempts: StandingAttemptResponse[];
+};
+export type StandingBookingRequest = {
+  eventId: string;
+};
+export type StandingBookingResponse = {
+  id: string;
+  seriesId: string;
+  weekday: number;
+  title: string;
+  categoryColor: string;
+  nextEventId: string;
+  nextStartAt: string;
+};
+export type PageStandingBookingResponse = {
+  items: StandingBookingResponse[];
+  nextCursor: string | null;
+};
 export type StudioResponse = {
   id: string;
   name: string;
@@ -912,13 +2454,48 @@ export const {
   useSignUpMutation,
   useSignInMutation,
   useSignOutMutation,
+  useGetBookingOptionsQuery,
+  useCreateBookingMutation,
+  useCreateWalkInMutation,
+  useCancelBookingMutation,
+  useListMyBookingsQuery,
+  useListClientBookingsQuery,
   useGetCalendarFeedQuery,
   useCreateCalendarFeedMutation,
   useRevokeCalendarFeedMutation,
+  useListCategoriesQuery,
+  useCreateCategoryMutation,
+  useUpdateCategoryMutation,
+  useReorderCategoriesMutation,
   useGetChecklistQuery,
   useUpdateChecklistMutation,
+  useListClientActionsQuery,
+  useSaveClientNoteMutation,
+  useGrantCreditsMutation,
+  useAdjustCreditsMutation,
+  useExtendValidityMutation,
+  useUploadClientImportMutation,
+  usePreviewClientImportMutation,
+  useApplyClientImportMutation,
+  useGetClientImportProgressQuery,
   useListClientsQuery,
+  useAddClientMutation,
   useGetClientQuery,
+  useUpdateClientMutation,
+  useInviteClientMutation,
+  useListClosuresQuery,
+  useCreateClosureMutation,
+  usePreviewClosureMutation,
+  useDeleteClosureMutation,
+  useListMyEntitlementsQuery,
+  useListClientEntitlementsQuery,
+  useGetEntitlementQuery,
+  useCreateEventMutation,
+  useListEventsQuery,
+  useUpdateEventMutation,
+  useGetEventQuery,
+  useCancelEventMutation,
+  useGetEventSeriesQuery,
   useListNotificationsQuery,
   useGetUnreadCountQuery,
   useMarkNotificationReadMutation,
@@ -946,8 +2523,34 @@ export const {
   useListClientPurchasesQuery,
   useGetPurchaseQuery,
   useListReceiptsQuery,
+  useGetRosterQuery,
+  useSetAttendanceMutation,
+  useCheckInAllMutation,
+  useSendRosterMessageMutation,
+  useGetReadyDebitsQuery,
+  useListDirectDebitsQuery,
+  useListSepaBatchesQuery,
+  useCreateSepaBatchMutation,
+  useGetSepaBatchQuery,
+  useDownloadSepaBatchFileQuery,
+  useMarkSepaBatchSentMutation,
+  useDiscardSepaBatchMutation,
+  useRejectSepaBatchMutation,
+  useGetSepaSetupQuery,
+  useSaveSepaCreditorMutation,
+  useGetMandateOfferQuery,
+  useGetMandateQuery,
+  useListReturnReasonsQuery,
+  usePreviewSepaReturnsMutation,
+  useRecordSepaReturnsMutation,
+  useStartStandingBookingMutation,
+  useStopStandingBookingMutation,
+  useListMyStandingBookingsQuery,
   useListStudiosQuery,
   useUpdateStudioMutation,
   useRegenerateJoinCodeMutation,
   useListTimezonesQuery,
+  useJoinWaitlistMutation,
+  useLeaveWaitlistMutation,
+  useListMyWaitlistQuery,
 } = injectedRtkApi;

@@ -199,7 +199,6 @@ def upgrade() -> None:
         "client_imports",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("studio_id", sa.Uuid(), nullable=False),
-        sa.Column("column_count", sa.Integer(), nullable=False),
         sa.Column("rows", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("result", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -814,6 +813,32 @@ def upgrade() -> None:
         op.f("ix_purchases_studio_id_paid_at"), "purchases", ["studio_id", "paid_at"], unique=False
     )
     op.create_table(
+        "standing_bookings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("membership_id", sa.Uuid(), nullable=False),
+        sa.Column("series_id", sa.Uuid(), nullable=False),
+        sa.Column("weekday", sa.Integer(), nullable=False),
+        sa.Column("first_day", sa.Date(), nullable=False),
+        sa.Column("last_day", sa.Date(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["membership_id"], ["memberships.id"], name=op.f("fk_standing_bookings_membership_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["series_id"], ["event_series.id"], name=op.f("fk_standing_bookings_series_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_standing_bookings")),
+    )
+    op.create_index(
+        op.f("ix_standing_bookings_membership_id"),
+        "standing_bookings",
+        ["membership_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_standing_bookings_series_id"), "standing_bookings", ["series_id"], unique=False
+    )
+    op.create_table(
         "subscription_pauses",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("subscription_id", sa.Uuid(), nullable=False),
@@ -996,6 +1021,29 @@ def upgrade() -> None:
         "receipts",
         ["studio_id", "issued_at"],
         unique=False,
+    )
+    op.create_table(
+        "standing_attempts",
+        sa.Column("standing_booking_id", sa.Uuid(), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["event_id"],
+            ["events.id"],
+            name=op.f("fk_standing_attempts_event_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["standing_booking_id"],
+            ["standing_bookings.id"],
+            name=op.f("fk_standing_attempts_standing_booking_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "standing_booking_id", "event_id", name=op.f("pk_standing_attempts")
+        ),
+    )
+    op.create_index(
+        op.f("ix_standing_attempts_event_id"), "standing_attempts", ["event_id"], unique=False
     )
     op.create_table(
         "waitlist_entries",
@@ -1241,6 +1289,8 @@ def downgrade() -> None:
     op.drop_table("bookings")
     op.drop_index(op.f("ix_waitlist_entries_membership_id"), table_name="waitlist_entries")
     op.drop_table("waitlist_entries")
+    op.drop_index(op.f("ix_standing_attempts_event_id"), table_name="standing_attempts")
+    op.drop_table("standing_attempts")
     op.drop_index(op.f("ix_receipts_studio_id_issued_at"), table_name="receipts")
     op.drop_table("receipts")
     op.drop_index(
@@ -1264,6 +1314,9 @@ def downgrade() -> None:
     op.drop_table("entitlements")
     op.drop_index(op.f("ix_subscription_pauses_subscription_id"), table_name="subscription_pauses")
     op.drop_table("subscription_pauses")
+    op.drop_index(op.f("ix_standing_bookings_series_id"), table_name="standing_bookings")
+    op.drop_index(op.f("ix_standing_bookings_membership_id"), table_name="standing_bookings")
+    op.drop_table("standing_bookings")
     op.drop_index(op.f("ix_purchases_studio_id_paid_at"), table_name="purchases")
     op.drop_index(op.f("ix_purchases_product_id"), table_name="purchases")
     op.drop_index(
