@@ -1,0 +1,101 @@
+"""Clients whom the coach adds by hand. Each has a user row without credentials."""
+
+from uuid import UUID, uuid4, uuid5
+
+from sqlalchemy import select
+
+from rondo.context import Transaction
+from rondo.errors import ConflictError
+from rondo.models.studios import Membership
+from rondo.models.users import Role, User
+from rondo.schemas.clients import AddClientRequest, ClientDetailsRequest
+from rondo.services.access import Caller, StudioAccess
+from rondo.services.announcements import announce_user_change
+from rondo.services.clients.claims import merge_memberships
+from rondo.services.clients.directory import get_active_membership
+from rondo.services.clients.invitations import invite_client
+from rondo.services.clients.records import get_or_create_record, lock_client_directory
+from rondo.services.locking import lock_membership
+
+
+async def list_clients_with_email(
+    transaction: Transaction, studio_id: UUID, email: str | None
+) -> list[tuple[User, Membership]]:
+    """At most two: an added client, and an account that has not verified the address yet."""
+    if email is None:
+        return []
+    result = await transaction.session.execute(
+        select(User, Membership)
+        .join(Membership, Membership.client_id == User.id)
+        .where(User.email == email, Membership.studio_id == studio_id)
+        .where(Membership.ended_at.is_(None))
+    )
+    return [(user, membership) for user, membership in result]
+
+
+def build_duplicate_error(client: User) -> ConflictError:
+    return ConflictError(
+        "client_exists",
+        "The studio already has a client with this email",
+        fields={"email": "client_exists"},
+        details={"clientId": str(client.id), "name": client.name},
+    )
+
+
+async def add_client(
+    transaction: Transaction, coach: Caller, request: AddClientRequest, idempotency_key: str | None
+) -> UUID:
+    studio = coach.get_studio(None)
+    await lock_client_directory(transaction, studio.studio_id)
+    # Deriving the id from the key lets a replay find the client that the first request added.
+    client_id = uuid5(studio.studio_id, idempotency_key) if idempotency_key else uuid4()
+    if await transaction.session.get(User, client_id) is not None:
+        return client_id
+    if duplicates := await list_clients_with_email(transaction, studio.studio_id, request.email):
+        raise build_duplicate_error(duplicates[0][0])
+    coach_user = await transaction.session.get_one(User, coach.user_id)
+    await transaction.insert_row(
+        User(
+            id=client_id,
+            name=request.name,
+            email=request.email,
+            phone=request.phone,
+            role=Role.CLIENT,
+            locale=coach_user.locale,
+            created_at=transaction.now,
+        )
+    )
+    await transaction.insert_row(
+        Membership(studio_id=studio.studio_id, client_id=client_id, joined_at=transaction.now)
+    )
+    announce_user_change(transaction, studio.studio_id, client_id)
+    if request.send_invitation and request.email is not None:
+        await invite_client(transaction, studio, client_id)
+    return client_id
+
+
+async def update_added_client(
+    transaction: Transaction, studio: StudioAccess, client_id: UUID, request: ClientDetailsRequest
+) -> UUID:
+    """Returns the client's id, which changes when the new address is that of a joined account."""
+    await lock_client_directory(transaction, studio.studio_id)
+    membership = await get_active_membership(transaction, studio.studio_id, client_id)
+    client = await transaction.session.get_one(User, client_id)
+    if client.password_hash is not None:
+        raise ConflictError("client_has_account", "Only the account's owner edits its details")
+    for other, other_membership in await list_clients_with_email(
+        transaction, studio.studio_id, request.email
+    ):
+        if other.email_verified_at is not None:
+            await merge_memberships(transaction, [(membership, other_membership)])
+            return other.id
+        if other.password_hash is None and other.id != client_id:
+            raise build_duplicate_error(other)
+    await lock_membership(transaction, membership.id)
+    if request.email != client.email:
+        record = await get_or_create_record(transaction, membership.id)
+        record.invited_at = None
+    client.name = request.name
+    client.email = request.email
+    client.phone = request.phone
+    return client_id
