@@ -337,6 +337,56 @@ const injectedRtkApi = api.injectEndpoints({
         method: "DELETE",
       }),
     }),
+    requestPasswordResetCode: build.mutation<
+      RequestPasswordResetCodeApiResponse,
+      RequestPasswordResetCodeApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/auth/password-reset/code`,
+        method: "POST",
+        body: queryArg.passwordResetCodeRequest,
+      }),
+    }),
+    resetPassword: build.mutation<
+      ResetPasswordApiResponse,
+      ResetPasswordApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/auth/password-reset`,
+        method: "POST",
+        body: queryArg.resetPasswordRequest,
+      }),
+    }),
+    requestVerificationCode: build.mutation<
+      RequestVerificationCodeApiResponse,
+      RequestVerificationCodeApiArg
+    >({
+      query: () => ({ url: `/me/email-verification/code`, method: "POST" }),
+    }),
+    verifyEmail: build.mutation<VerifyEmailApiResponse, VerifyEmailApiArg>({
+      query: (queryArg) => ({
+        url: `/me/email-verification`,
+        method: "POST",
+        body: queryArg.verifyEmailRequest,
+      }),
+    }),
+    changePassword: build.mutation<
+      ChangePasswordApiResponse,
+      ChangePasswordApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/me/password`,
+        method: "PUT",
+        body: queryArg.changePasswordRequest,
+      }),
+    }),
+    changeEmail: build.mutation<ChangeEmailApiResponse, ChangeEmailApiArg>({
+      query: (queryArg) => ({
+        url: `/me/email`,
+        method: "PUT",
+        body: queryArg.changeEmailRequest,
+      }),
+    }),
     listMyEntitlements: build.query<
       ListMyEntitlementsApiResponse,
       ListMyEntitlementsApiArg
@@ -418,6 +468,21 @@ const injectedRtkApi = api.injectEndpoints({
     >({
       query: (queryArg) => ({
         url: `/events/${encodeURIComponent(String(queryArg.eventId))}/series`,
+      }),
+    }),
+    getStudioPreview: build.query<
+      GetStudioPreviewApiResponse,
+      GetStudioPreviewApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/join-codes/${encodeURIComponent(String(queryArg.joinCode))}`,
+      }),
+    }),
+    joinStudio: build.mutation<JoinStudioApiResponse, JoinStudioApiArg>({
+      query: (queryArg) => ({
+        url: `/studios/join`,
+        method: "POST",
+        body: queryArg.joinStudioRequest,
       }),
     }),
     listNotifications: build.query<
@@ -1116,6 +1181,31 @@ export type DeleteClosureApiResponse = unknown;
 export type DeleteClosureApiArg = {
   closureId: string;
 };
+export type RequestPasswordResetCodeApiResponse = unknown;
+export type RequestPasswordResetCodeApiArg = {
+  passwordResetCodeRequest: PasswordResetCodeRequest;
+};
+export type ResetPasswordApiResponse =
+  /** status 200 Successful Response */ SessionResponse;
+export type ResetPasswordApiArg = {
+  resetPasswordRequest: ResetPasswordRequest;
+};
+export type RequestVerificationCodeApiResponse = unknown;
+export type RequestVerificationCodeApiArg = void;
+export type VerifyEmailApiResponse =
+  /** status 200 Successful Response */ UserResponse;
+export type VerifyEmailApiArg = {
+  verifyEmailRequest: VerifyEmailRequest;
+};
+export type ChangePasswordApiResponse = unknown;
+export type ChangePasswordApiArg = {
+  changePasswordRequest: ChangePasswordRequest;
+};
+export type ChangeEmailApiResponse =
+  /** status 200 Successful Response */ UserResponse;
+export type ChangeEmailApiArg = {
+  changeEmailRequest: ChangeEmailRequest;
+};
 export type ListMyEntitlementsApiResponse =
   /** status 200 Successful Response */ PageEntitlementResponse;
 export type ListMyEntitlementsApiArg = {
@@ -1172,6 +1262,16 @@ export type GetEventSeriesApiResponse =
   /** status 200 Successful Response */ EventSeriesResponse;
 export type GetEventSeriesApiArg = {
   eventId: string;
+};
+export type GetStudioPreviewApiResponse =
+  /** status 200 Successful Response */ StudioPreviewResponse;
+export type GetStudioPreviewApiArg = {
+  joinCode: string;
+};
+export type JoinStudioApiResponse =
+  /** status 201 Successful Response */ MembershipResponse;
+export type JoinStudioApiArg = {
+  joinStudioRequest: JoinStudioRequest;
 };
 export type ListNotificationsApiResponse =
   /** status 200 Successful Response */ PageNotificationResponse;
@@ -1825,6 +1925,25 @@ export type CancellationImpact = {
   bookingCount: number;
   clientCount: number;
 };
+export type PasswordResetCodeRequest = {
+  email: string;
+};
+export type ResetPasswordRequest = {
+  email: string;
+  code: string;
+  password: string;
+};
+export type VerifyEmailRequest = {
+  code: string;
+};
+export type ChangePasswordRequest = {
+  currentPassword: string;
+  newPassword: string;
+};
+export type ChangeEmailRequest = {
+  email: string;
+  currentPassword: string;
+};
 export type PageEntitlementResponse = {
   items: EntitlementResponse[];
   nextCursor: string | null;
@@ -1972,6 +2091,25 @@ export type EventSeriesResponse = {
   occurrenceDate: string;
   /** This event and the following ones */
   following: CancellationImpact;
+};
+export type StudioPreviewResponse = {
+  id: string;
+  name: string;
+  address: string;
+  /** A path below the API's origin */
+  photoUrl: string | null;
+  coachName: string;
+  joinCode: string;
+};
+export type MembershipResponse = {
+  id: string;
+  studioId: string;
+  clientId: string;
+  joinedAt: string;
+};
+export type JoinStudioRequest = {
+  /** A join code or a join link */
+  joinCode: string;
 };
 export type NotificationTopic =
   | "class_changes"
@@ -2487,6 +2625,12 @@ export const {
   useCreateClosureMutation,
   usePreviewClosureMutation,
   useDeleteClosureMutation,
+  useRequestPasswordResetCodeMutation,
+  useResetPasswordMutation,
+  useRequestVerificationCodeMutation,
+  useVerifyEmailMutation,
+  useChangePasswordMutation,
+  useChangeEmailMutation,
   useListMyEntitlementsQuery,
   useListClientEntitlementsQuery,
   useGetEntitlementQuery,
@@ -2496,6 +2640,8 @@ export const {
   useGetEventQuery,
   useCancelEventMutation,
   useGetEventSeriesQuery,
+  useGetStudioPreviewQuery,
+  useJoinStudioMutation,
   useListNotificationsQuery,
   useGetUnreadCountQuery,
   useMarkNotificationReadMutation,
