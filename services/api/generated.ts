@@ -1,6 +1,28 @@
 import { baseApi as api } from "./baseApi";
 const injectedRtkApi = api.injectEndpoints({
   endpoints: (build) => ({
+    exportMyData: build.query<ExportMyDataApiResponse, ExportMyDataApiArg>({
+      query: () => ({ url: `/me/export` }),
+    }),
+    getDeletionPreview: build.query<
+      GetDeletionPreviewApiResponse,
+      GetDeletionPreviewApiArg
+    >({
+      query: () => ({ url: `/me/deletion-preview` }),
+    }),
+    getMe: build.query<GetMeApiResponse, GetMeApiArg>({
+      query: () => ({ url: `/me` }),
+    }),
+    deleteMe: build.mutation<DeleteMeApiResponse, DeleteMeApiArg>({
+      query: () => ({ url: `/me`, method: "DELETE" }),
+    }),
+    updateMe: build.mutation<UpdateMeApiResponse, UpdateMeApiArg>({
+      query: (queryArg) => ({
+        url: `/me`,
+        method: "PATCH",
+        body: queryArg.updateProfileRequest,
+      }),
+    }),
     signUp: build.mutation<SignUpApiResponse, SignUpApiArg>({
       query: (queryArg) => ({
         url: `/auth/signup`,
@@ -682,16 +704,6 @@ const injectedRtkApi = api.injectEndpoints({
         method: "DELETE",
       }),
     }),
-    getMe: build.query<GetMeApiResponse, GetMeApiArg>({
-      query: () => ({ url: `/me` }),
-    }),
-    updateMe: build.mutation<UpdateMeApiResponse, UpdateMeApiArg>({
-      query: (queryArg) => ({
-        url: `/me`,
-        method: "PATCH",
-        body: queryArg.updateProfileRequest,
-      }),
-    }),
     listMyPurchases: build.query<
       ListMyPurchasesApiResponse,
       ListMyPurchasesApiArg
@@ -983,6 +995,22 @@ const injectedRtkApi = api.injectEndpoints({
   overrideExisting: false,
 });
 export { injectedRtkApi as api };
+export type ExportMyDataApiResponse =
+  /** status 200 Successful Response */ unknown;
+export type ExportMyDataApiArg = void;
+export type GetDeletionPreviewApiResponse =
+  /** status 200 Successful Response */ DeletionPreviewResponse;
+export type GetDeletionPreviewApiArg = void;
+export type GetMeApiResponse =
+  /** status 200 Successful Response */ UserResponse;
+export type GetMeApiArg = void;
+export type DeleteMeApiResponse = unknown;
+export type DeleteMeApiArg = void;
+export type UpdateMeApiResponse =
+  /** status 200 Successful Response */ UserResponse;
+export type UpdateMeApiArg = {
+  updateProfileRequest: UpdateProfileRequest;
+};
 export type SignUpApiResponse =
   /** status 201 Successful Response */ SessionResponse;
 export type SignUpApiArg = {
@@ -1378,14 +1406,6 @@ export type DeleteProductApiResponse = unknown;
 export type DeleteProductApiArg = {
   productId: string;
 };
-export type GetMeApiResponse =
-  /** status 200 Successful Response */ UserResponse;
-export type GetMeApiArg = void;
-export type UpdateMeApiResponse =
-  /** status 200 Successful Response */ UserResponse;
-export type UpdateMeApiArg = {
-  updateProfileRequest: UpdateProfileRequest;
-};
 export type ListMyPurchasesApiResponse =
   /** status 200 Successful Response */ PagePurchaseResponse;
 export type ListMyPurchasesApiArg = {
@@ -1553,6 +1573,27 @@ export type ListMyWaitlistApiResponse =
 export type ListMyWaitlistApiArg = {
   studioId?: string | null;
 };
+export type ErrorResponse = {
+  code: string;
+  message: string;
+  fields?: {
+    [key: string]: string;
+  } | null;
+  details?: {
+    [key: string]: string | number;
+  } | null;
+  reason?: string | null;
+};
+export type DeletionPreviewResponse = {
+  clientCount: number;
+  futureEventCount: number;
+  futureBookingCount: number;
+  subscriptionCount: number;
+  unusedCreditCount: number;
+  paymentMethodCount: number;
+  pendingPaymentCents: number;
+  owedCents: number;
+};
 export type Role = "client" | "coach";
 export type Locale = "en" | "fr" | "de" | "es" | "pt";
 export type UserResponse = {
@@ -1566,20 +1607,14 @@ export type UserResponse = {
   photoUrl: string | null;
   isEmailVerified: boolean;
 };
+export type UpdateProfileRequest = {
+  name?: string | null;
+  phone?: string | null;
+  locale?: Locale | null;
+};
 export type SessionResponse = {
   token: string;
   user: UserResponse;
-};
-export type ErrorResponse = {
-  code: string;
-  message: string;
-  fields?: {
-    [key: string]: string;
-  } | null;
-  details?: {
-    [key: string]: string | number;
-  } | null;
-  reason?: string | null;
 };
 export type SignUpRequest = {
   email: string;
@@ -2281,11 +2316,6 @@ export type UpdateProductRequest = {
   oncePerClient?: boolean;
   status?: ProductStatus;
 };
-export type UpdateProfileRequest = {
-  name?: string | null;
-  phone?: string | null;
-  locale?: Locale | null;
-};
 export type PurchaseStatus = "pending" | "paid" | "failed" | "refunded";
 export type PaymentKind = "card" | "sepa" | "cash" | "transfer" | "free";
 export type PurchaseResponse = {
@@ -2589,6 +2619,11 @@ export type PageTimezoneResponse = {
   nextCursor: string | null;
 };
 export const {
+  useExportMyDataQuery,
+  useGetDeletionPreviewQuery,
+  useGetMeQuery,
+  useDeleteMeMutation,
+  useUpdateMeMutation,
   useSignUpMutation,
   useSignInMutation,
   useSignOutMutation,
@@ -2663,8 +2698,6 @@ export const {
   useGetProductQuery,
   useUpdateProductMutation,
   useDeleteProductMutation,
-  useGetMeQuery,
-  useUpdateMeMutation,
   useListMyPurchasesQuery,
   useListClientPurchasesQuery,
   useGetPurchaseQuery,

@@ -21,6 +21,12 @@ class UnusableReason(StrEnum):
     NO_ENTITLEMENT = "no_entitlement"
 
 
+class EntitlementScope(StrEnum):
+    ALL = "all"
+    # Packs with credits left, and the current period of each live subscription.
+    CURRENT = "current"
+
+
 class EntitlementResponse(Schema):
     id: UUID
     client_id: UUID

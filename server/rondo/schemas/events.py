@@ -40,3 +40,12 @@ class EventResponse(Schema):
     my_booking_id: UUID | None
     my_booking_status: BookingStatus | None
     my_waitlist_position: int | None
+
+
+class EventDetailResponse(EventResponse):
+    my_entitlement_id: UUID | None
+    my_entitlement_name: str | None
+    my_standing_booking_id: UUID | None
+    # The ISO weekday and the interval on which a standing booking would repeat this class.
+    repeat_weekday: int | None
+    repeat_interval_weeks: int | None

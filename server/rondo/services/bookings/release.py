@@ -10,6 +10,7 @@ from rondo.context import Transaction
 from rondo.models.bookings import Booking, BookingStatus
 from rondo.models.entitlements import Entitlement
 from rondo.models.events import Event
+from rondo.models.standing_bookings import StandingBooking
 from rondo.models.studios import Membership, Studio
 from rondo.models.waitlist import WaitlistEntry
 from rondo.services.announcements import announce_spots
@@ -105,6 +106,16 @@ async def release_future_bookings(
     bookings = list(await transaction.session.scalars(statement))
     await release_bookings(transaction, bookings, refund_credit=True)
     return bookings
+
+
+async def release_membership(transaction: Transaction, membership_id: UUID) -> None:
+    """For a client who leaves: ends their standing bookings, waitlist entries and bookings.
+
+    Requires `lock_membership_with_events`.
+    """
+    for model in (StandingBooking, WaitlistEntry):
+        await transaction.session.execute(delete(model).where(model.membership_id == membership_id))
+    await release_future_bookings(transaction, membership_id)
 
 
 async def cancel_event_bookings(transaction: Transaction, event: Event) -> list[UUID]:

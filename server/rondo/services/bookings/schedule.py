@@ -164,6 +164,12 @@ async def get_event_access(
     return caller.studios[studio_id]
 
 
+async def get_event_membership_id(transaction: Transaction, client: Caller, event_id: UUID) -> UUID:
+    membership_id = (await get_event_access(transaction, client, event_id)).membership_id
+    assert membership_id is not None, "A client's StudioAccess always has a membership_id"
+    return membership_id
+
+
 async def get_event_response(
     transaction: Transaction, caller: Caller, event_id: UUID
 ) -> EventResponse:

@@ -76,6 +76,17 @@ def check_upcoming(event: Event, now: datetime) -> None:
         raise ConflictError("already_started", f"Event {event.id} has started")
 
 
+async def has_live_booking(transaction: Transaction, event_id: UUID, membership_id: UUID) -> bool:
+    booking_id = await transaction.session.scalar(
+        select(Booking.id).where(
+            Booking.event_id == event_id,
+            Booking.membership_id == membership_id,
+            Booking.status != BookingStatus.CANCELLED,
+        )
+    )
+    return booking_id is not None
+
+
 def build_duplicate_error(event: Event) -> ConflictError:
     return ConflictError("duplicate", f"The client already has a booking for event {event.id}")
 

@@ -1,11 +1,10 @@
 from uuid import UUID
 
-from sqlalchemy import delete, exists, select
+from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 
 from rondo.context import Transaction
 from rondo.errors import ConflictError
-from rondo.models.bookings import Booking, BookingStatus
 from rondo.models.events import Event, EventStatus
 from rondo.models.notifications import NotificationTopic
 from rondo.models.studios import Membership, Studio
@@ -16,6 +15,7 @@ from rondo.services.bookings.spots import (
     build_duplicate_error,
     check_upcoming,
     get_cancel_deadline,
+    has_live_booking,
     is_full,
     take_spot,
 )
@@ -28,12 +28,7 @@ async def join_waitlist(transaction: Transaction, event_id: UUID, membership_id:
     (event,) = await lock_events(transaction, [event_id])
     await lock_membership(transaction, membership_id)
     check_upcoming(event, transaction.now)
-    is_booked = exists().where(
-        Booking.event_id == event_id,
-        Booking.membership_id == membership_id,
-        Booking.status != BookingStatus.CANCELLED,
-    )
-    if await transaction.session.scalar(select(is_booked)):
+    if await has_live_booking(transaction, event_id, membership_id):
         raise build_duplicate_error(event)
     if not is_full(event):
         raise ConflictError("class_not_full", f"Event {event_id} has a free spot")
