@@ -19,7 +19,7 @@ class SubscriptionStatus(StrEnum):
 
 
 ENDED_STATUSES = (SubscriptionStatus.CANCELLED, SubscriptionStatus.EXPIRED)
-IS_LIVE = text("status NOT IN ('cancelled', 'expired')")
+LIVE_INDEX_CONDITION = text("status NOT IN ('cancelled', 'expired')")
 
 
 class Subscription(ProductTerms, Entity):
@@ -30,10 +30,10 @@ class Subscription(ProductTerms, Entity):
             "membership_id",
             "product_id",
             unique=True,
-            postgresql_where=IS_LIVE,
+            postgresql_where=LIVE_INDEX_CONDITION,
         ),
-        Index(None, "next_billing_date", postgresql_where=IS_LIVE),
-        Index(None, "ends_on", postgresql_where=IS_LIVE),
+        Index(None, "next_billing_date", postgresql_where=LIVE_INDEX_CONDITION),
+        Index(None, "ends_on", postgresql_where=LIVE_INDEX_CONDITION),
         Index(None, "expires_on", postgresql_where=text("expires_on IS NOT NULL")),
     )
 

@@ -1,12 +1,12 @@
 from uuid import UUID
 
-from sqlalchemy import or_, select
+from sqlalchemy import select
 
 from rondo.context import Context, Transaction
 from rondo.errors import ConflictError, NotFoundError
 from rondo.models.payment_methods import PaymentMethod
-from rondo.models.products import Product, ProductStatus, ProductType
-from rondo.models.purchases import PaymentKind, Purchase, PurchaseStatus
+from rondo.models.products import Product, ProductType
+from rondo.models.purchases import Purchase
 from rondo.models.studios import Membership
 from rondo.models.subscriptions import Subscription, SubscriptionStatus
 from rondo.schemas.billing import PurchaseRequest, SubscriptionRequest
@@ -18,10 +18,11 @@ from rondo.services.billing.attempts import (
     select_payment_method,
     start_payment,
 )
-from rondo.services.billing.due_dates import get_studio_today
 from rondo.services.billing.purchase_rows import insert_period_purchase, insert_product_purchase
-from rondo.services.billing.subscription_state import IS_LIVE, build_calendar, update_dates
+from rondo.services.billing.subscription_state import build_calendar, update_dates
 from rondo.services.locking import lock_membership
+from rondo.services.shop.availability import get_purchasable_product
+from rondo.services.shop.payment_methods import get_studio_date
 
 
 async def buy_product(
@@ -35,14 +36,13 @@ async def buy_product(
     The returned row predates the card's outcome. Raises PaymentDeclinedError for a decline.
     """
     async with context.begin_transaction() as transaction:
-        product = await load_product(transaction, request.product_id)
-        membership = await lock_buyer(transaction, client, product)
+        membership = await lock_buyer(transaction, client, request.product_id)
         if purchase := await find_replayed_purchase(
-            transaction, membership, product, idempotency_key
+            transaction, membership, request.product_id, idempotency_key
         ):
             return purchase
+        product = await get_purchasable_product(transaction, membership, request.product_id)
         check_offer(product, request)
-        await check_buyer(transaction, membership, product)
         method = (
             await select_payment_method(context, transaction, membership, request.method_id)
             if product.price_cents > 0
@@ -54,18 +54,11 @@ async def buy_product(
     return purchase
 
 
-async def load_product(transaction: Transaction, product_id: UUID) -> Product:
-    """FOR KEY SHARE keeps the product from being deleted before its purchase is committed."""
-    product = await transaction.session.get(
-        Product, product_id, with_for_update={"read": True, "key_share": True}
+async def lock_buyer(transaction: Transaction, client: Caller, product_id: UUID) -> Membership:
+    studio_id = await transaction.session.scalar(
+        select(Product.studio_id).where(Product.id == product_id)
     )
-    if product is None:
-        raise NotFoundError("Product")
-    return product
-
-
-async def lock_buyer(transaction: Transaction, client: Caller, product: Product) -> Membership:
-    access = client.studios.get(product.studio_id)
+    access = client.studios.get(studio_id) if studio_id else None
     if access is None or access.membership_id is None:
         raise NotFoundError("Product")
     membership = await lock_membership(transaction, access.membership_id)
@@ -75,20 +68,18 @@ async def lock_buyer(transaction: Transaction, client: Caller, product: Product)
 
 
 async def find_replayed_purchase(
-    transaction: Transaction, membership: Membership, product: Product, idempotency_key: str | None
+    transaction: Transaction, membership: Membership, product_id: UUID, idempotency_key: str | None
 ) -> Purchase | None:
     attempt = await find_replayed_attempt(transaction, membership.id, idempotency_key)
     if attempt is None:
         return None
     purchase = await transaction.session.get_one(Purchase, attempt.purchase_id)
-    if purchase.product_id != product.id:
+    if purchase.product_id != product_id:
         raise ConflictError("idempotency_key_reused", "Idempotency-Key names another purchase")
     return purchase
 
 
 def check_offer(product: Product, request: PurchaseRequest | SubscriptionRequest) -> None:
-    if product.status is not ProductStatus.PUBLISHED:
-        raise NotFoundError("Product")
     if (product.type is ProductType.SUBSCRIPTION) != isinstance(request, SubscriptionRequest):
         raise ConflictError("wrong_product_type", f"This route does not sell a {product.type}")
     if request.amount_cents not in (None, product.price_cents):
@@ -97,37 +88,6 @@ def check_offer(product: Product, request: PurchaseRequest | SubscriptionRequest
             f"amountCents is {request.amount_cents}, but the price is {product.price_cents}",
             details={"priceCents": product.price_cents},
         )
-
-
-async def check_buyer(transaction: Transaction, membership: Membership, product: Product) -> None:
-    session = transaction.session
-    earlier_purchase_ids = select(Purchase.id).where(
-        Purchase.membership_id == membership.id, Purchase.product_id == product.id
-    )
-    if unknown_purchase_id := await session.scalar(
-        earlier_purchase_ids.where(
-            Purchase.status == PurchaseStatus.PENDING, Purchase.payment_kind == PaymentKind.CARD
-        )
-    ):
-        raise ConflictError(
-            "payment_pending",
-            "An earlier charge for the product has no outcome yet",
-            details={"purchaseId": str(unknown_purchase_id)},
-        )
-    if product.type is ProductType.SUBSCRIPTION and await session.scalar(
-        select(Subscription.id).where(
-            Subscription.membership_id == membership.id,
-            Subscription.product_id == product.id,
-            IS_LIVE,
-        )
-    ):
-        raise ConflictError("already_subscribed", "The client has a live subscription to it")
-    if product.once_per_client and await session.scalar(
-        earlier_purchase_ids.where(
-            or_(Purchase.status != PurchaseStatus.FAILED, Purchase.owed_since.is_not(None))
-        )
-    ):
-        raise ConflictError("already_purchased", "The product is limited to one purchase")
 
 
 async def insert_first_purchase(
@@ -145,7 +105,7 @@ async def insert_first_purchase(
         product_id=product.id,
         payment_method_id=method.id if method else None,
         status=SubscriptionStatus.PENDING,
-        start_date=await get_studio_today(transaction, membership.studio_id),
+        start_date=await get_studio_date(transaction, membership.studio_id),
         billed_period_count=1,
         created_at=transaction.now,
     )

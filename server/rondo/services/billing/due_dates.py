@@ -1,7 +1,8 @@
-from datetime import date, timedelta
+from datetime import timedelta
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select
+from sqlalchemy import Select
 from sqlalchemy.orm import QueryableAttribute
 
 from rondo.context import Transaction
@@ -9,15 +10,10 @@ from rondo.models.studios import Studio
 from rondo.services.dates import get_local_date
 
 
-async def get_studio_today(transaction: Transaction, studio_id: UUID) -> date:
-    studio = await transaction.session.get_one(Studio, studio_id)
-    return get_local_date(transaction.now, studio.timezone)
-
-
 async def find_ids_due_today(
     transaction: Transaction,
     statement: Select[UUID],
-    due_date: ColumnElement[date | None] | QueryableAttribute[date] | QueryableAttribute[date | None],
+    due_date: QueryableAttribute[Any],
 ) -> list[UUID]:
     """The ids of `statement`, which joins Studio, whose `due_date` has come in that studio."""
     latest_local_date = transaction.now.date() + timedelta(days=1)

@@ -9,13 +9,13 @@ from rondo.models.purchases import (
     PurchaseStatus,
 )
 from rondo.models.subscriptions import ENDED_STATUSES, Subscription
-from rondo.services.billing.due_dates import get_studio_today
 from rondo.services.billing.grants import find_purchase_entitlement, grant_purchase
 from rondo.services.billing.notices import notify_client, notify_coach
 from rondo.services.billing.subscription_state import load_subscription, update_status
 from rondo.services.billing.transitions import GRACE_PERIOD, get_next_retry_date
 from rondo.services.notifications.messages import Money
-from rondo.services.shop.receipts import issue_receipt
+from rondo.services.shop.payment_methods import get_studio_date
+from rondo.services.shop.receipts import issue_credit_note, issue_receipt
 
 
 async def load_attempt_purchase(transaction: Transaction, attempt: PaymentAttempt) -> Purchase:
@@ -76,6 +76,8 @@ async def apply_payment_failure(
     attempt.failure_reason = reason
     attempt.next_check_at = None
     if purchase.status is PurchaseStatus.REFUNDED:
+        values = {"amount": Money(purchase.amount_cents)}
+        await notify_coach(transaction, purchase, "refunded_payment_returned", values)
         return
 
     purchase.status = PurchaseStatus.FAILED
@@ -86,6 +88,7 @@ async def apply_payment_failure(
         return
     entitlement.revoked_at = entitlement.revoked_at or transaction.now
     await record_amount_owed(transaction, purchase, allows_retry=allows_retry)
+    await issue_credit_note(transaction, purchase)
 
 
 async def discard_unstarted_subscription(transaction: Transaction, purchase: Purchase) -> None:
@@ -100,7 +103,7 @@ async def discard_unstarted_subscription(transaction: Transaction, purchase: Pur
 async def record_amount_owed(
     transaction: Transaction, purchase: Purchase, *, allows_retry: bool
 ) -> None:
-    today = await get_studio_today(transaction, purchase.studio_id)
+    today = await get_studio_date(transaction, purchase.studio_id)
     is_first_failure = purchase.owed_since is None
     if is_first_failure:
         purchase.owed_since = transaction.now
@@ -123,7 +126,7 @@ async def announce_amount_owed(
 ) -> None:
     values = {"amount": Money(purchase.amount_cents)}
     await notify_coach(transaction, purchase, "client_payment_failed", values)
-    today = await get_studio_today(transaction, purchase.studio_id)
+    today = await get_studio_date(transaction, purchase.studio_id)
     if subscription and subscription.expires_on and subscription.expires_on > today:
         await notify_client(
             transaction,

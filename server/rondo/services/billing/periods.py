@@ -62,6 +62,13 @@ class BillingCalendar:
     def count_started_periods(self, today: date) -> int:
         return self.count_periods_before(today + timedelta(days=1))
 
+    def is_paused_on(self, day: date) -> bool:
+        return any(pause.contains_day(day) for pause in self.pauses)
+
+    def list_billing_dates(self, first_index: int, ends_on: date) -> list[date]:
+        period_indexes = range(first_index, self.count_periods_before(ends_on))
+        return [self.get_billing_date(period_index) for period_index in period_indexes]
+
     def replace_pauses(self, pauses: Iterable[DayRange]) -> "BillingCalendar":
         return replace(self, pauses=tuple(pauses))
 
@@ -80,3 +87,12 @@ def count_periods_until_end(
     if notice_given_days < cancel_notice_days:
         period_count += 1
     return max(period_count, min_commitment_periods)
+
+
+def move_end_date(
+    ends_on: date | None, old_calendar: BillingCalendar, new_calendar: BillingCalendar
+) -> date | None:
+    """The end date that leaves the subscription the same number of periods."""
+    if ends_on is None:
+        return None
+    return new_calendar.get_billing_date(old_calendar.count_periods_before(ends_on))

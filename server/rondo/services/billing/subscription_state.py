@@ -3,7 +3,7 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import Exists, and_, exists, or_, select
+from sqlalchemy import ColumnElement, Exists, and_, bindparam, exists, or_, select
 
 from rondo.context import Transaction
 from rondo.errors import ConflictError, NotFoundError
@@ -15,7 +15,12 @@ from rondo.models.purchases import (
     PurchaseStatus,
 )
 from rondo.models.studios import Membership
-from rondo.models.subscriptions import ENDED_STATUSES, Subscription, SubscriptionPause
+from rondo.models.subscriptions import (
+    ENDED_STATUSES,
+    Subscription,
+    SubscriptionPause,
+    SubscriptionStatus,
+)
 from rondo.services.access import Caller
 from rondo.services.billing.periods import BillingCalendar, DayRange
 from rondo.services.billing.transitions import derive_live_status
@@ -35,7 +40,11 @@ def build_pending_attempt_condition(*kinds: PaymentKind) -> Exists:
     )
 
 
-IS_LIVE = Subscription.status.not_in(ENDED_STATUSES)
+# Rendered as literals, so that a prepared statement can use the partial indexes.
+IS_LIVE = Subscription.status.not_in(
+    bindparam("ended_statuses", ENDED_STATUSES, expanding=True, literal_execute=True)
+)
+IS_PAST_DUE = Subscription.status == SubscriptionStatus.PAST_DUE
 HAS_PENDING_PAYMENT = build_pending_attempt_condition(PaymentKind.CARD, PaymentKind.SEPA)
 HAS_UNKNOWN_CHARGE = build_pending_attempt_condition(PaymentKind.CARD)
 HAS_UNBILLED_PERIOD = or_(
@@ -48,6 +57,14 @@ async def find_subscription_membership_id(
 ) -> UUID | None:
     return await transaction.session.scalar(
         select(Subscription.membership_id).where(Subscription.id == subscription_id)
+    )
+
+
+async def find_subscription(
+    transaction: Transaction, subscription_id: UUID, *conditions: ColumnElement[bool]
+) -> Subscription | None:
+    return await transaction.session.scalar(
+        select(Subscription).where(Subscription.id == subscription_id, *conditions)
     )
 
 
@@ -135,7 +152,5 @@ def check_not_ended(subscription: Subscription, today: date) -> None:
 
 
 async def check_no_unknown_charge(transaction: Transaction, subscription: Subscription) -> None:
-    if await transaction.session.scalar(
-        select(Subscription.id).where(Subscription.id == subscription.id, HAS_UNKNOWN_CHARGE)
-    ):
+    if await find_subscription(transaction, subscription.id, HAS_UNKNOWN_CHARGE):
         raise ConflictError("payment_pending", "A charge of the subscription has no outcome yet")
