@@ -2,10 +2,11 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, UniqueConstraint, column, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from rondo.models.base import Entity
+from rondo.models.search import build_search_key
 
 
 class Role(StrEnum):
@@ -37,6 +38,9 @@ class User(Entity):
 
     email: Mapped[str | None] = mapped_column(index=True)
     name: Mapped[str]
+    search_name: Mapped[str] = mapped_column(
+        Computed(build_search_key(column("name")), persisted=True), deferred=True
+    )
     phone: Mapped[str] = mapped_column(default="")
     role: Mapped[Role]
     locale: Mapped[Locale] = mapped_column(default=Locale.EN)

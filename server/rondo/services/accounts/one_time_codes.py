@@ -9,8 +9,7 @@ from sqlalchemy import delete, select
 from rondo.context import Transaction
 from rondo.models.users import CodePurpose, OneTimeCode, User
 from rondo.services.accounts.digests import compute_digest
-from rondo.services.notifications.messages import MessageValue, render_message
-from rondo.services.notifications.outbox import queue_email
+from rondo.services.accounts.users import queue_account_email
 
 CODE_LIFETIME_MINUTES = 30
 MAX_ATTEMPTS_PER_CODE = 5
@@ -23,7 +22,6 @@ def compute_code_digest(transaction: Transaction, user: User, code: str) -> str:
 
 async def send_code(transaction: Transaction, user: User, purpose: CodePurpose) -> None:
     """Replaces the user's earlier code for `purpose`."""
-    assert user.email is not None, "An account always has an email"
     code = f"{secrets.randbelow(1_000_000):06}"
     await transaction.session.execute(
         delete(OneTimeCode).where(OneTimeCode.user_id == user.id, OneTimeCode.purpose == purpose)
@@ -37,9 +35,9 @@ async def send_code(transaction: Transaction, user: User, purpose: CodePurpose) 
             expires_at=transaction.now + timedelta(minutes=CODE_LIFETIME_MINUTES),
         )
     )
-    values: dict[str, MessageValue] = {"code": code, "minutes": CODE_LIFETIME_MINUTES}
-    message = render_message(f"{purpose}_code", user.locale, values)
-    queue_email(transaction, user.email, user.locale, message)
+    queue_account_email(
+        transaction, user, f"{purpose}_code", code=code, minutes=CODE_LIFETIME_MINUTES
+    )
 
 
 async def redeem_code(

@@ -4,11 +4,13 @@ from sqlalchemy import select
 
 from rondo.context import Transaction
 from rondo.errors import UnauthenticatedError
-from rondo.models.users import User
+from rondo.models.users import Locale, User
 from rondo.schemas.photos import build_photo_url
 from rondo.schemas.users import UpdateProfileRequest, UserResponse
 from rondo.services.access import Caller
 from rondo.services.announcements import announce_studio_change, announce_user_change
+from rondo.services.notifications.messages import MessageValue, render_message
+from rondo.services.notifications.outbox import queue_email
 
 
 def build_user_response(user: User) -> UserResponse:
@@ -23,6 +25,19 @@ def build_user_response(user: User) -> UserResponse:
         photo_url=build_photo_url(user.photo_key),
         is_email_verified=user.email_verified_at is not None,
     )
+
+
+def build_erased_profile(transaction: Transaction, locale: Locale) -> dict[str, object]:
+    """The column values of a deleted user. Past rosters still show `name`."""
+    return {
+        "name": render_message("erased_profile", locale, {}).title,
+        "email": None,
+        "phone": "",
+        "password_hash": None,
+        "email_verified_at": None,
+        "photo_key": None,
+        "deleted_at": transaction.now,
+    }
 
 
 async def find_account(transaction: Transaction, email: str) -> User | None:
@@ -40,6 +55,14 @@ async def lock_account(transaction: Transaction, user_id: UUID) -> User:
     if user.deleted_at is not None:
         raise UnauthenticatedError("unauthenticated", "The account is deleted")
     return user
+
+
+def queue_account_email(
+    transaction: Transaction, user: User, message_key: str, **values: MessageValue
+) -> None:
+    assert user.email is not None, "An account always has an email"
+    message = render_message(message_key, user.locale, values)
+    queue_email(transaction, user.email, user.locale, message)
 
 
 def announce_profile_change(transaction: Transaction, caller: Caller) -> None:
