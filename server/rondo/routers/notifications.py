@@ -3,16 +3,17 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from rondo.models.notifications import NotificationTopic
-from rondo.routers.dependencies import CallerDep, PageDep, TransactionDep
+from rondo.routers.dependencies import CallerDep, ClientDep, PageDep, TransactionDep
 from rondo.schemas.base import Page
 from rondo.schemas.notifications import (
     MarkAllReadRequest,
     NotificationResponse,
     PreferenceRequest,
     PreferenceResponse,
+    ReminderResponse,
     UnreadCountResponse,
 )
-from rondo.services.notifications import inbox, preferences
+from rondo.services.notifications import inbox, preferences, reminders
 
 router = APIRouter(tags=["notifications"])
 
@@ -63,3 +64,8 @@ async def set_notification_preference(
         transaction, caller.user_id, topic, is_enabled=request.is_email_enabled
     )
     return PreferenceResponse(topic=topic, is_email_enabled=request.is_email_enabled)
+
+
+@router.get("/me/reminders")
+async def list_reminders(client: ClientDep, transaction: TransactionDep) -> Page[ReminderResponse]:
+    return Page(items=await reminders.list_reminders(transaction, client.user_id), next_cursor=None)

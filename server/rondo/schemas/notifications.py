@@ -40,3 +40,15 @@ class CalendarFeedResponse(Schema):
     # None until the user creates the feed, and after revoking it.
     url: str | None
     last_fetched_at: datetime | None
+
+
+class ReminderResponse(Schema):
+    """An upcoming booked class. The phone schedules the reminder itself."""
+
+    event_id: UUID
+    studio_id: UUID
+    studio_name: str
+    timezone: str
+    title: str
+    location: str
+    start_at: datetime
