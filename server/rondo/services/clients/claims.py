@@ -16,6 +16,7 @@ from rondo.models.client_records import ClientRecord
 from rondo.models.entitlements import Entitlement
 from rondo.models.notifications import Notification
 from rondo.models.purchases import Purchase
+from rondo.models.standing_bookings import StandingBooking
 from rondo.models.studios import Membership
 from rondo.models.subscriptions import Subscription
 from rondo.models.users import User
@@ -25,7 +26,15 @@ from rondo.services.bookings.release import release_bookings
 from rondo.services.clients.records import get_or_create_record, lock_client_directory
 
 # Every table that references a membership, apart from ClientRecord, which is merged by field.
-MOVED_MODELS = (Booking, ClientAction, Entitlement, Purchase, Subscription, WaitlistEntry)
+MOVED_MODELS = (
+    Booking,
+    ClientAction,
+    Entitlement,
+    Purchase,
+    StandingBooking,
+    Subscription,
+    WaitlistEntry,
+)
 
 IS_LIVE = Booking.status != BookingStatus.CANCELLED
 

@@ -80,7 +80,9 @@ def build_search_condition(search: str) -> ColumnElement[bool]:
     """Every word must occur in the name or the e-mail address. Digits also match the phone."""
     word_conditions = [
         or_(
-            func.strpos(User.search_name, build_search_key(literal(word))) > 0,
+            # The subquery folds the word once, not once per row.
+            func.strpos(User.search_name, select(build_search_key(literal(word))).scalar_subquery())
+            > 0,
             func.strpos(User.email, word.lower()) > 0,
         )
         for word in search.split()

@@ -33,7 +33,10 @@ PHONE_ADAPTER = TypeAdapter[str](Phone)
 
 # Exports protect text from spreadsheet programs as 'value or ="value".
 TEXT_GUARD_PATTERN = re.compile(r"""^'(?=[-+=@\d])(.*)$|^="(.*)"$""")
-CREDITS_PATTERN = re.compile(r"(\d{1,9})(?:[.,]0{1,2})? ?([^\W\d]*)")
+# At most two decimals, because "1,000" may be a thousand.
+CREDITS_PATTERN = re.compile(r"\+?(\d{1,9}(?:[.,]\d{1,2})?(?:[Ee]\+?\d{1,2})?) ?([^\W\d]*)")
+# HTML, Markdown, or a spreadsheet error such as #REF!.
+MARKUP_PATTERN = re.compile(r"<\w+>|\*\*|^#[A-Z]")
 
 Values = dict[ImportField, str]
 
@@ -112,7 +115,7 @@ def parse_name(values: Values) -> str:
     has_details = any(value for field, value in values.items() if field not in NAME_FIELDS)
     # A footer such as "Exported on 3 May" is alone in its row.
     is_footer = not has_details and re.search(r"[\d:#*]", name)
-    if is_footer or not any(map(str.isalpha, name)):
+    if is_footer or MARKUP_PATTERN.search(name) or not any(map(str.isalpha, name)):
         raise CellError(RowErrorCode.NAME_INVALID, name)
     return validate_cell(NAME_ADAPTER, name, RowErrorCode.NAME_TOO_LONG)
 
@@ -123,10 +126,11 @@ def parse_credits(text: str) -> int | None:
     if fold_text(text) in UNLIMITED_WORDS:
         return None
     match = CREDITS_PATTERN.fullmatch(text)
-    has_unknown_unit = match and match[2] and fold_text(match[2]) not in CREDIT_UNITS
-    if match is None or has_unknown_unit or int(match[1]) > MAX_CREDITS:
-        raise CellError(RowErrorCode.CREDITS_INVALID, text)
-    return int(match[1])
+    if match is not None:
+        credits, unit = float(match[1].replace(",", ".")), fold_text(match[2])
+        if credits.is_integer() and credits <= MAX_CREDITS and (not unit or unit in CREDIT_UNITS):
+            return int(credits)
+    raise CellError(RowErrorCode.CREDITS_INVALID, text)
 
 
 def parse_expiry(text: str, credits: int | None, date_order: DateOrder) -> date | None:
