@@ -4,8 +4,8 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from rondo.routers.dependencies import CallerDep, ContextDep, StudioIdQuery, TransactionDep
-from rondo.schemas.base import Day, Instant, Page
-from rondo.schemas.events import EventDetailResponse, EventResponse
+from rondo.schemas.base import Page
+from rondo.schemas.events import EventDetailResponse, EventResponse, RangeBound
 from rondo.services.bookings.event_detail import get_event_detail
 from rondo.services.bookings.schedule import list_schedule
 
@@ -17,8 +17,8 @@ async def list_events(
     context: ContextDep,
     caller: CallerDep,
     studio_id: StudioIdQuery = None,
-    first: Annotated[Instant | Day | None, Query(alias="from")] = None,
-    last: Annotated[Instant | Day | None, Query(alias="to")] = None,
+    first: Annotated[RangeBound | None, Query(alias="from")] = None,
+    last: Annotated[RangeBound | None, Query(alias="to")] = None,
     category_id: Annotated[UUID | None, Query(alias="categoryId")] = None,
 ) -> Page[EventResponse]:
     """Defaults to the 14 days from today. As `to`, a date is inclusive and an instant is not."""

@@ -1,9 +1,23 @@
 from datetime import datetime
+from typing import Annotated
 from uuid import UUID
+
+from pydantic import GetPydanticSchema
+from pydantic_core.core_schema import custom_error_schema
 
 from rondo.models.bookings import BookingStatus
 from rondo.models.events import EventStatus
-from rondo.schemas.base import Schema
+from rondo.schemas.base import Day, Instant, Schema
+
+# One error for the union, located at the field instead of at each of its two members.
+RangeBound = Annotated[
+    Instant | Day,
+    GetPydanticSchema(
+        lambda source, handler: custom_error_schema(
+            handler(source), "invalid", custom_error_message="Expected a date or an instant"
+        )
+    ),
+]
 
 
 class EventResponse(Schema):

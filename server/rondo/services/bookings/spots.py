@@ -18,20 +18,21 @@ from rondo.schemas.bookings import BookingResponse
 from rondo.services.announcements import announce_spots
 
 # A conflict is a live booking for the event or a used idempotency key. It changes nothing.
+# A parameter named like a column would also be added to the SET clauses of TAKE_SPOT.
 NEW_BOOKING = (
     insert(Booking)
     .values(
-        id=bindparam("id"),
-        event_id=bindparam("event_id"),
-        membership_id=bindparam("membership_id"),
-        entitlement_id=bindparam("entitlement_id"),
-        booked_by=bindparam("booked_by"),
-        status=bindparam("status"),
-        complimentary=bindparam("complimentary"),
-        holds_credit=bindparam("holds_credit"),
+        id=bindparam("new_id"),
+        event_id=bindparam("new_event_id"),
+        membership_id=bindparam("new_membership_id"),
+        entitlement_id=bindparam("new_entitlement_id"),
+        booked_by=bindparam("new_booked_by"),
+        status=bindparam("new_status"),
+        complimentary=bindparam("new_complimentary"),
+        holds_credit=bindparam("new_holds_credit"),
         cutoff_waived=false(),
-        idempotency_key=bindparam("idempotency_key"),
-        created_at=bindparam("created_at"),
+        idempotency_key=bindparam("new_idempotency_key"),
+        created_at=bindparam("new_created_at"),
     )
     .on_conflict_do_nothing()
     .returning(Booking.id, Booking.event_id, Booking.membership_id, Booking.entitlement_id)
@@ -113,7 +114,8 @@ async def take_spot(
         holds_credit=entitlement_id is not None,
         created_at=transaction.now,
     )
-    parameters = dict(booking, membership_id=membership.id, idempotency_key=idempotency_key)
+    values = dict(booking, membership_id=membership.id, idempotency_key=idempotency_key)
+    parameters = {f"new_{name}": value for name, value in values.items()}
     if await transaction.session.scalar(TAKE_SPOT, parameters) is None:
         raise build_duplicate_error(event)
     set_committed_value(event, "booked_count", event.booked_count + 1)

@@ -4,6 +4,7 @@ from datetime import date, timedelta
 from uuid import UUID
 
 from sqlalchemy import delete, or_, select
+from sqlalchemy.dialects.postgresql import distinct_on
 
 from rondo.context import Transaction
 from rondo.errors import ConflictError, NotFoundError
@@ -116,7 +117,7 @@ async def list_standing_bookings(
             Event.start_at > transaction.now,
             Event.status == EventStatus.SCHEDULED,
         )
-        .distinct(StandingBooking.id)
+        .ext(distinct_on(StandingBooking.id))
         .order_by(StandingBooking.id, Event.start_at)
         .subquery()
     )
