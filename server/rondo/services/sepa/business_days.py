@@ -28,3 +28,10 @@ def add_business_days(day: date, day_count: int) -> date:
     for _ in range(day_count):
         day = roll_to_business_day(day + ONE_DAY)
     return day
+
+
+def get_previous_business_day(day: date) -> date:
+    day -= ONE_DAY
+    while not is_business_day(day):
+        day -= ONE_DAY
+    return day
