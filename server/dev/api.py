@@ -4,6 +4,8 @@ import argparse
 import asyncio
 import os
 
+import httpx
+import structlog
 import uvicorn
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
@@ -17,6 +19,7 @@ from dev.environment import (
     get_state_directory,
 )
 from dev.routes import create_dev_router
+from dev.seed.studio_history import seed_empty_database
 from rondo.main import create_app
 
 
@@ -35,23 +38,36 @@ def create_dev_app(database_url: str) -> FastAPI:
     return app
 
 
+async def seed_database(database_url: str) -> None:
+    app = create_dev_app(database_url)
+    context = app.state.context
+    transport = httpx.ASGITransport(app=app)
+    async with httpx.AsyncClient(transport=transport, base_url="http://seed") as http_client:
+        await seed_empty_database(context, context.adapters.clock, http_client)
+    await context.close()
+
+
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("--reset", action="store_true", help="drop the database first")
     parser.add_argument("--no-seed", action="store_true", help="leave an empty database empty")
     parser.add_argument("--temporary", action="store_true", help="use a database until Ctrl-C")
     arguments = parser.parse_args()
+    structlog.configure(wrapper_class=structlog.make_filtering_bound_logger("warning"))
     database_url = create_temporary_database_url() if arguments.temporary else get_database_url()
     if arguments.reset:
         asyncio.run(drop_database(database_url))
     try:
         asyncio.run(prepare_database(database_url))
+        if not arguments.no_seed:
+            asyncio.run(seed_database(database_url))
         uvicorn.run(
             create_dev_app(database_url),
             host=os.environ.get("API_HOST", "127.0.0.1"),
             port=get_api_port(),
             access_log=False,
             log_level="warning",
+            ws_per_message_deflate=False,
         )
     finally:
         if arguments.temporary:

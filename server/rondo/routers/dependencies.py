@@ -5,6 +5,8 @@ from uuid import UUID
 from fastapi import Depends, Header, Query
 from fastapi.requests import HTTPConnection
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from pydantic import StringConstraints
+from pydantic.json_schema import SkipJsonSchema
 
 from rondo.context import Context, Transaction
 from rondo.errors import ForbiddenError, UnauthenticatedError
@@ -90,6 +92,8 @@ async def get_page_request(
 
 PageDep = Annotated[PageRequest, Depends(get_page_request)]
 
+IdempotencyKey = Annotated[str, StringConstraints(pattern=r"^[A-Za-z0-9_.:-]{1,100}$")]
+# A header is absent, never null, and the generated client must not offer null.
 IdempotencyKeyHeader = Annotated[
-    str | None, Header(alias="Idempotency-Key", pattern=r"^[A-Za-z0-9_.:-]{1,100}$")
+    IdempotencyKey | SkipJsonSchema[None], Header(alias="Idempotency-Key")
 ]

@@ -10,6 +10,7 @@ from sqlalchemy import Uuid, any_, bindparam, select
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from rondo.context import Transaction
+from rondo.errors import NotFoundError
 from rondo.models.events import Event
 from rondo.models.studios import Membership
 from rondo.services.announcements import announce_user_change
@@ -49,5 +50,8 @@ async def lock_memberships(
 
 
 async def lock_membership(transaction: Transaction, membership_id: UUID) -> Membership:
-    (membership,) = await lock_memberships(transaction, [membership_id])
-    return membership
+    memberships = await lock_memberships(transaction, [membership_id])
+    if not memberships:
+        # A claim merged the membership into another one while this transaction waited.
+        raise NotFoundError("Client")
+    return memberships[0]

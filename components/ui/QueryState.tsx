@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { getErrorMessage } from '@/translation/errorMessages';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+import { Notice } from './Notice';
+import { DetailSkeleton } from './Skeleton';
+
+export type QueryResult<Data> = {
+  currentData?: Data;
+  error?: unknown;
+  isFetching: boolean;
+  refetch: () => unknown;
+};
+
+type Props<Data> = {
+  query: QueryResult<Data>;
+  skeleton?: ReactNode;
+  /** For a section or a sheet, which brings its own padding and scrolling. */
+  isInline?: boolean;
+  children: (data: Data) => ReactNode;
+};
+
+// The server no longer shows this resource to the user, so its cached copy is not shown either.
+function isResourceGone(error: unknown): boolean {
+  return (error as { code?: string } | undefined)?.code === 'not_found';
+}
+
+/** Shows cached data at once, a skeleton when there is none yet, or the cause of a failure. */
+export function QueryState<Data>(props: Props<Data>) {
+  const { query, skeleton = <DetailSkeleton />, isInline, children } = props;
+  const { t } = useTranslation();
+
+  if (query.currentData !== undefined && !isResourceGone(query.error)) {
+    return children(query.currentData);
+  }
+  if (!query.error) {
+    return isInline ? (
+      skeleton
+    ) : (
+      <View className="flex-1 overflow-hidden px-5 pt-4">{skeleton}</View>
+    );
+  }
+
+  const message = getErrorMessage(query.error);
+  const retry = {
+    label: t('common.actions.retry'),
+    onPress: query.refetch,
+    isBusy: query.isFetching,
+  };
+  return isInline ? (
+    <Notice tone="danger" message={message}>
+      <Button {...retry} variant="secondary" size="small" className="mt-1 self-start" />
+    </Notice>
+  ) : (
+    <ScrollView contentContainerClassName="grow px-5">
+      <EmptyState
+        icon="cloud-off"
+        title={t('common.loadFailed')}
+        message={message}
+        action={<Button {...retry} />}
+      />
+    </ScrollView>
+  );
+}

@@ -1,0 +1,14 @@
+import { Platform } from 'react-native';
+import { nativeAdapters } from '../nativeAdapters';
+import { registerApp } from '../registerApp';
+import { browserAdapters } from './browser/browserAdapters';
+import { devApiUrl, getDevNow } from './devServer';
+import { TestLogins } from './TestLogins';
+
+registerApp({
+  ...nativeAdapters,
+  ...(Platform.OS === 'web' && browserAdapters),
+  apiUrl: devApiUrl,
+  getNow: getDevNow,
+  SignInExtras: TestLogins,
+});

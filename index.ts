@@ -1,0 +1,4 @@
+import { nativeAdapters } from './nativeAdapters';
+import { registerApp } from './registerApp';
+
+registerApp(nativeAdapters);
