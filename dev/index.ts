@@ -3,6 +3,8 @@ import { nativeAdapters } from '../nativeAdapters';
 import { registerApp } from '../registerApp';
 import { browserAdapters } from './browser/browserAdapters';
 import { devApiUrl, getDevNow } from './devServer';
+import { createFakeBillingGateway } from './fakeBilling';
+import { TestCards } from './TestCards';
 import { TestLogins } from './TestLogins';
 
 registerApp({
@@ -10,5 +12,7 @@ registerApp({
   ...(Platform.OS === 'web' && browserAdapters),
   apiUrl: devApiUrl,
   getNow: getDevNow,
+  createBillingGateway: createFakeBillingGateway,
   SignInExtras: TestLogins,
+  CardFormExtras: TestCards,
 });

@@ -1,4 +1,7 @@
 import type { ComponentType } from 'react';
+import type { BillingGateway } from '@/services/billing/BillingGateway';
+import type { RequestSender } from '@/services/billing/httpBillingGateway';
+import type { CardFields } from '@/utils/cards';
 
 export type TokenStorage = {
   readToken(): Promise<string | null>;
@@ -39,16 +42,21 @@ export type DateTimePickerProps = {
   onClose: () => void;
 };
 
+export type CardFormExtrasProps = { onFill: (card: CardFields) => void };
+
 /** Everything that an entry point hands to the app. */
 export type Adapters = {
   apiUrl: string;
   getNow(): Date;
   tokenStorage: TokenStorage;
+  createBillingGateway(sendRequest: RequestSender): BillingGateway;
   files: FileAccess;
   reminders: ReminderScheduler;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   /** Rendered below the sign-in form. */
   SignInExtras?: ComponentType;
+  /** Rendered below the card form. */
+  CardFormExtras?: ComponentType<CardFormExtrasProps>;
   /** Rendered above every screen. */
   Overlay?: ComponentType;
 };
