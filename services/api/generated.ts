@@ -340,14 +340,16 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.closureRequest,
       }),
     }),
-    previewClosure: build.mutation<
+    previewClosure: build.query<
       PreviewClosureApiResponse,
       PreviewClosureApiArg
     >({
       query: (queryArg) => ({
         url: `/closures/preview`,
-        method: "POST",
-        body: queryArg.closureRequest,
+        params: {
+          firstDay: queryArg.firstDay,
+          lastDay: queryArg.lastDay,
+        },
       }),
     }),
     deleteClosure: build.mutation<
@@ -1369,7 +1371,8 @@ export type CreateClosureApiArg = {
 export type PreviewClosureApiResponse =
   /** status 200 Successful Response */ CancellationImpact;
 export type PreviewClosureApiArg = {
-  closureRequest: ClosureRequest;
+  firstDay: string;
+  lastDay: string;
 };
 export type DeleteClosureApiResponse = unknown;
 export type DeleteClosureApiArg = {
@@ -3100,7 +3103,7 @@ export const {
   useInviteClientMutation,
   useListClosuresQuery,
   useCreateClosureMutation,
-  usePreviewClosureMutation,
+  usePreviewClosureQuery,
   useDeleteClosureMutation,
   useRequestPasswordResetCodeMutation,
   useResetPasswordMutation,
