@@ -1,13 +1,22 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { ReminderPermission } from '@/services/adapters/types';
 import { sessionEnded } from './sessionSlice';
 
 /** Choices that belong to the signed-in account on this device. */
 type Preferences = {
-  /** Null turns reminders off. */
-  reminderLeadMinutes: number | null;
+  areRemindersEnabled: boolean;
+  reminderLeadMinutes: number;
+  /** The last answer of the operating system, or null before the first. */
+  reminderPermission: ReminderPermission | null;
+  hasRequestedReminderPermission: boolean;
 };
 
-const initialState: Preferences = { reminderLeadMinutes: 120 };
+const initialState: Preferences = {
+  areRemindersEnabled: true,
+  reminderLeadMinutes: 60,
+  reminderPermission: null,
+  hasRequestedReminderPermission: false,
+};
 
 export const preferencesSlice = createSlice({
   name: 'preferences',

@@ -15,7 +15,12 @@ export function InboxButton() {
 
   return (
     <View>
-      <IconButton icon="bell" variant="header" label={label} onPress={() => router.push('/inbox')} />
+      <IconButton
+        icon="bell"
+        variant="header"
+        label={label}
+        onPress={() => router.push('/inbox')}
+      />
       {count > 0 && (
         <View
           aria-hidden

@@ -1,3 +1,5 @@
+import { useLiveUpdates } from '@/hooks/notifications/useLiveUpdates';
+import { useReminders } from '@/hooks/notifications/useReminders';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useGetMeQuery, useListStudiosQuery } from '@/services/api/generated';
 
@@ -9,5 +11,7 @@ export function BackgroundSync() {
   // The first answer after an outage makes every mounted query refetch.
   useGetMeQuery(undefined, { pollingInterval: isServerReachable ? 0 : RECONNECT_INTERVAL_MS });
   useListStudiosQuery();
+  useLiveUpdates();
+  useReminders();
   return null;
 }

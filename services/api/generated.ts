@@ -1233,7 +1233,7 @@ export type ListClientBookingsApiArg = {
   limit?: number;
 };
 export type GetCalendarFeedApiResponse =
-  /** status 200 Successful Response */ CalendarFeedResponse;
+  /** status 200 Successful Response */ CalendarStatusResponse;
 export type GetCalendarFeedApiArg = void;
 export type CreateCalendarFeedApiResponse =
   /** status 201 Successful Response */ CalendarFeedResponse;
@@ -1984,8 +1984,11 @@ export type PageBookingListItem = {
 };
 export type BookingScope = "all" | "upcoming" | "past";
 export type CalendarFeedResponse = {
-  url: string | null;
+  url: string;
   lastFetchedAt: string | null;
+};
+export type CalendarStatusResponse = {
+  feed: CalendarFeedResponse | null;
 };
 export type CategoryResponse = {
   id: string;
@@ -2150,6 +2153,7 @@ export type ImportPreviewResponse = {
   invitationCount: number;
   expiredBalanceCount: number;
   defaultValidityCount: number;
+  defaultValidityDays: number;
   rows: PreviewRowResponse[];
   errors: RowErrorResponse[];
 };
@@ -2623,6 +2627,7 @@ export type SubscriptionDetailResponse = {
   pauses: PauseResponse[];
   today: string;
   timeline: TimelineEntry[];
+  remainingPaymentCount: number | null;
   latestPurchaseId: string | null;
   currentEntitlementId: string | null;
   creditsLeft: number | null;

@@ -3,15 +3,17 @@ from typing import Annotated
 from fastapi import APIRouter, Path, Response
 
 from rondo.routers.dependencies import CallerDep, ContextDep, TransactionDep
-from rondo.schemas.notifications import CalendarFeedResponse
+from rondo.schemas.notifications import CalendarFeedResponse, CalendarStatusResponse
 from rondo.services.notifications import calendar_feeds
 
 router = APIRouter(tags=["calendar"])
 
 
 @router.get("/me/calendar-feed")
-async def get_calendar_feed(caller: CallerDep, transaction: TransactionDep) -> CalendarFeedResponse:
-    return await calendar_feeds.get_calendar_feed(transaction, caller.user_id)
+async def get_calendar_feed(
+    caller: CallerDep, transaction: TransactionDep
+) -> CalendarStatusResponse:
+    return await calendar_feeds.get_calendar_status(transaction, caller.user_id)
 
 
 @router.post("/me/calendar-feed", status_code=201)

@@ -37,9 +37,13 @@ class PreferenceRequest(Schema):
 
 
 class CalendarFeedResponse(Schema):
-    # None until the user creates the feed, and after revoking it.
-    url: str | None
+    url: str
     last_fetched_at: datetime | None
+
+
+class CalendarStatusResponse(Schema):
+    # None until the user creates the feed, and after revoking it.
+    feed: CalendarFeedResponse | None
 
 
 class ReminderResponse(Schema):

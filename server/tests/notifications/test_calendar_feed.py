@@ -111,7 +111,7 @@ async def test_fetch_time_is_reported(api, client):
 
     response = await api.get("/me/calendar-feed", headers=client.headers)
 
-    assert response.json()["lastFetchedAt"] == "2027-01-11T08:00:00Z"
+    assert response.json()["feed"]["lastFetchedAt"] == "2027-01-11T08:00:00Z"
 
 
 async def test_fetches_are_rate_limited(api, context, client):

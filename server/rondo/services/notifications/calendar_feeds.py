@@ -10,7 +10,7 @@ from rondo.context import Context, Transaction
 from rondo.errors import NotFoundError
 from rondo.models.notifications import CalendarFeed
 from rondo.models.users import User
-from rondo.schemas.notifications import CalendarFeedResponse
+from rondo.schemas.notifications import CalendarFeedResponse, CalendarStatusResponse
 from rondo.services.accounts.rate_limits import check_rate_limit
 from rondo.services.notifications.calendar_entries import build_calendar, list_entry_rows
 
@@ -18,22 +18,26 @@ TOKEN_BYTES = 24
 MAX_FETCHES_PER_HOUR = 120
 
 
-async def get_calendar_feed(transaction: Transaction, user_id: UUID) -> CalendarFeedResponse:
-    feed = await transaction.session.get(CalendarFeed, user_id)
-    if feed is None:
-        return CalendarFeedResponse(url=None, last_fetched_at=None)
+def build_feed_response(transaction: Transaction, feed: CalendarFeed) -> CalendarFeedResponse:
     url = f"{transaction.settings.public_url}/calendars/{feed.token}.ics"
     return CalendarFeedResponse(url=url, last_fetched_at=feed.last_fetched_at)
 
 
+async def get_calendar_status(transaction: Transaction, user_id: UUID) -> CalendarStatusResponse:
+    feed = await transaction.session.get(CalendarFeed, user_id)
+    return CalendarStatusResponse(feed=build_feed_response(transaction, feed) if feed else None)
+
+
 async def create_calendar_feed(transaction: Transaction, user_id: UUID) -> CalendarFeedResponse:
     """Keeps an existing feed, so adding it on a second device does not break the first."""
-    await transaction.session.execute(
+    # DO NOTHING would return no row for an existing feed.
+    feeds = await transaction.session.scalars(
         insert(CalendarFeed)
         .values(user_id=user_id, token=secrets.token_urlsafe(TOKEN_BYTES))
-        .on_conflict_do_nothing(index_elements=[CalendarFeed.user_id])
+        .on_conflict_do_update(index_elements=[CalendarFeed.user_id], set_={"user_id": user_id})
+        .returning(CalendarFeed)
     )
-    return await get_calendar_feed(transaction, user_id)
+    return build_feed_response(transaction, feeds.one())
 
 
 async def revoke_calendar_feed(transaction: Transaction, user_id: UUID) -> None:
