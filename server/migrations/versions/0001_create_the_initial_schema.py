@@ -1023,6 +1023,32 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "refunds",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("purchase_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "method",
+            sa.Enum(
+                "card", "repaid", "uncollected", name="refundmethod", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("retry_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["purchase_id"], ["purchases.id"], name=op.f("fk_refunds_purchase_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_refunds")),
+        sa.UniqueConstraint("purchase_id", name=op.f("uq_refunds_purchase_id")),
+    )
+    op.create_index(
+        op.f("ix_refunds_retry_at"),
+        "refunds",
+        ["retry_at"],
+        unique=False,
+        postgresql_where=sa.text("retry_at IS NOT NULL"),
+    )
+    op.create_table(
         "standing_attempts",
         sa.Column("standing_booking_id", sa.Uuid(), nullable=False),
         sa.Column("event_id", sa.Uuid(), nullable=False),
@@ -1068,6 +1094,39 @@ def upgrade() -> None:
         op.f("ix_waitlist_entries_membership_id"),
         "waitlist_entries",
         ["membership_id"],
+        unique=False,
+    )
+    op.create_table(
+        "withdrawals",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("studio_id", sa.Uuid(), nullable=False),
+        sa.Column("purchase_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open",
+                "refunded",
+                "declined",
+                name="withdrawalstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("requested_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["purchase_id"], ["purchases.id"], name=op.f("fk_withdrawals_purchase_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["studio_id"], ["studios.id"], name=op.f("fk_withdrawals_studio_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_withdrawals")),
+        sa.UniqueConstraint("purchase_id", name=op.f("uq_withdrawals_purchase_id")),
+    )
+    op.create_index(
+        op.f("ix_withdrawals_studio_id_status"),
+        "withdrawals",
+        ["studio_id", "status"],
         unique=False,
     )
     op.create_table(
@@ -1140,6 +1199,7 @@ def upgrade() -> None:
                 "credits_adjusted",
                 "validity_extended",
                 "purchase_refunded",
+                "withdrawal_declined",
                 "subscription_ended",
                 "subscription_paused",
                 "note_updated",
@@ -1287,10 +1347,18 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_bookings_event_id"), table_name="bookings")
     op.drop_index(op.f("ix_bookings_entitlement_id"), table_name="bookings")
     op.drop_table("bookings")
+    op.drop_index(op.f("ix_withdrawals_studio_id_status"), table_name="withdrawals")
+    op.drop_table("withdrawals")
     op.drop_index(op.f("ix_waitlist_entries_membership_id"), table_name="waitlist_entries")
     op.drop_table("waitlist_entries")
     op.drop_index(op.f("ix_standing_attempts_event_id"), table_name="standing_attempts")
     op.drop_table("standing_attempts")
+    op.drop_index(
+        op.f("ix_refunds_retry_at"),
+        table_name="refunds",
+        postgresql_where=sa.text("retry_at IS NOT NULL"),
+    )
+    op.drop_table("refunds")
     op.drop_index(op.f("ix_receipts_studio_id_issued_at"), table_name="receipts")
     op.drop_table("receipts")
     op.drop_index(

@@ -12,7 +12,7 @@ from rondo.models.base import Entity
 from rondo.models.bookings import Booking
 from rondo.models.entitlements import Entitlement
 from rondo.models.events import Category, Event
-from rondo.models.notifications import Notification
+from rondo.models.notifications import EmailOptOut, Notification
 from rondo.models.payment_methods import PaymentMethod
 from rondo.models.products import Product
 from rondo.models.purchases import Purchase
@@ -115,6 +115,9 @@ async def export_user_data(transaction: Transaction, caller: Caller) -> bytes:
     )
     statements["notifications"] = select_exported_columns(
         Notification, Notification.user_id == caller.user_id
+    )
+    statements["emailOptOuts"] = select(EmailOptOut.topic).where(
+        EmailOptOut.user_id == caller.user_id
     )
     profile_statement = select_exported_columns(User, User.id == caller.user_id)
     (profile,) = await fetch_records(transaction, profile_statement)

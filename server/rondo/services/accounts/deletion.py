@@ -5,17 +5,15 @@ from uuid import UUID
 from sqlalchemy import delete, select, update
 
 from rondo.context import Context, Transaction
-from rondo.models.standing_bookings import StandingBooking
 from rondo.models.studios import Membership
 from rondo.models.users import OneTimeCode, User
-from rondo.models.waitlist import WaitlistEntry
 from rondo.services.access import Caller
 from rondo.services.accounts.sessions import revoke_user_sessions
 from rondo.services.accounts.studio_closing import close_studio
 from rondo.services.accounts.users import build_erased_profile, lock_account, queue_account_email
 from rondo.services.billing.endings import stop_membership_billing
 from rondo.services.bookings.locks import lock_membership_with_events
-from rondo.services.bookings.release import release_future_bookings
+from rondo.services.bookings.release import release_membership
 from rondo.services.clients.notes import erase_client_notes
 from rondo.services.notifications.erasure import erase_notification_data
 from rondo.services.shop.payment_methods import erase_payment_methods
@@ -24,9 +22,7 @@ from rondo.services.shop.payment_methods import erase_payment_methods
 async def end_membership(transaction: Transaction, membership_id: UUID) -> None:
     membership = await lock_membership_with_events(transaction, membership_id)
     membership.ended_at = transaction.now
-    for model in (WaitlistEntry, StandingBooking):
-        await transaction.session.execute(delete(model).where(model.membership_id == membership_id))
-    await release_future_bookings(transaction, membership_id)
+    await release_membership(transaction, membership_id)
     await stop_membership_billing(transaction, membership)
 
 

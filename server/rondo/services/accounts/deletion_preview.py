@@ -32,7 +32,7 @@ async def preview_deletion(transaction: Transaction, caller: Caller) -> Deletion
     is_future_event = (Event.start_at > transaction.now) & (Event.status == EventStatus.SCHEDULED)
     is_affected_purchase = is_affected & (Purchase.membership_id == Membership.id)
     owned_studio_ids = list(caller.studios) if caller.is_coach else []
-    figures = {
+    figures: dict[str, SQLColumnExpression[int | None]] = {
         "client_count": count_rows(
             Membership, is_affected, Membership.studio_id.in_(owned_studio_ids)
         ),
@@ -77,7 +77,6 @@ async def preview_deletion(transaction: Transaction, caller: Caller) -> Deletion
             Purchase.amount_cents, is_affected_purchase, Purchase.owed_since.is_not(None)
         ),
     }
-    result = await transaction.session.execute(
-        select(*(figure.label(name) for name, figure in figures.items()))
-    )
+    statement = select().add_columns(*(figure.label(name) for name, figure in figures.items()))
+    result = await transaction.session.execute(statement)
     return DeletionPreviewResponse.model_validate(result.one())

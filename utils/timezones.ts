@@ -1,0 +1,27 @@
+import type { TimezoneResponse } from '@/services/api/generated';
+
+function foldText(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+}
+
+/** Matches city, country and IANA name, ignoring case and accents. Europe comes first. */
+export function searchTimezones(timezones: TimezoneResponse[], search: string) {
+  const foldedSearch = foldText(search.trim());
+  const isEuropean = ({ name }: TimezoneResponse) => name.startsWith('Europe/');
+  return timezones
+    .filter(({ city, country, name }) =>
+      foldText(`${city} ${country} ${name}`).includes(foldedSearch),
+    )
+    .sort((first, second) => Number(isEuropean(second)) - Number(isEuropean(first)));
+}
+
+/** 330 becomes `UTC+5:30`. */
+export function formatUtcOffset(offsetMinutes: number): string {
+  const sign = offsetMinutes < 0 ? '−' : '+';
+  const hours = Math.floor(Math.abs(offsetMinutes) / 60);
+  const minutes = Math.abs(offsetMinutes) % 60;
+  return `UTC${sign}${hours}${minutes ? `:${minutes}` : ''}`;
+}
