@@ -40,6 +40,66 @@ const injectedRtkApi = api.injectEndpoints({
     signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
       query: () => ({ url: `/auth/signout`, method: "POST" }),
     }),
+    recordSale: build.mutation<RecordSaleApiResponse, RecordSaleApiArg>({
+      query: (queryArg) => ({
+        url: `/clients/${encodeURIComponent(String(queryArg.clientId))}/sales`,
+        method: "POST",
+        body: queryArg.deskSaleRequest,
+        headers: {
+          "Idempotency-Key": queryArg["Idempotency-Key"],
+        },
+      }),
+    }),
+    getPurchaseOptions: build.query<
+      GetPurchaseOptionsApiResponse,
+      GetPurchaseOptionsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/purchases/${encodeURIComponent(String(queryArg.purchaseId))}/options`,
+      }),
+    }),
+    settlePurchase: build.mutation<
+      SettlePurchaseApiResponse,
+      SettlePurchaseApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/purchases/${encodeURIComponent(String(queryArg.purchaseId))}/settle`,
+        method: "POST",
+        body: queryArg.settlementRequest,
+        headers: {
+          "Idempotency-Key": queryArg["Idempotency-Key"],
+        },
+      }),
+    }),
+    refundPurchase: build.mutation<
+      RefundPurchaseApiResponse,
+      RefundPurchaseApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/purchases/${encodeURIComponent(String(queryArg.purchaseId))}/refund`,
+        method: "POST",
+        body: queryArg.refundRequest,
+      }),
+    }),
+    requestWithdrawal: build.mutation<
+      RequestWithdrawalApiResponse,
+      RequestWithdrawalApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/purchases/${encodeURIComponent(String(queryArg.purchaseId))}/withdrawal`,
+        method: "POST",
+      }),
+    }),
+    declineWithdrawal: build.mutation<
+      DeclineWithdrawalApiResponse,
+      DeclineWithdrawalApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/purchases/${encodeURIComponent(String(queryArg.purchaseId))}/withdrawal/decline`,
+        method: "POST",
+        body: queryArg.withdrawalRefusalRequest,
+      }),
+    }),
     getBookingOptions: build.query<
       GetBookingOptionsApiResponse,
       GetBookingOptionsApiArg
@@ -492,6 +552,44 @@ const injectedRtkApi = api.injectEndpoints({
     >({
       query: (queryArg) => ({
         url: `/events/${encodeURIComponent(String(queryArg.eventId))}/series`,
+      }),
+    }),
+    downloadExport: build.query<
+      DownloadExportApiResponse,
+      DownloadExportApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/exports/${encodeURIComponent(String(queryArg.kind))}`,
+        params: {
+          from: queryArg["from"],
+          to: queryArg.to,
+        },
+      }),
+    }),
+    getInsights: build.query<GetInsightsApiResponse, GetInsightsApiArg>({
+      query: (queryArg) => ({
+        url: `/insights`,
+        params: {
+          period: queryArg.period,
+        },
+      }),
+    }),
+    getAttentionSummary: build.query<
+      GetAttentionSummaryApiResponse,
+      GetAttentionSummaryApiArg
+    >({
+      query: () => ({ url: `/insights/attention` }),
+    }),
+    listAttentionItems: build.query<
+      ListAttentionItemsApiResponse,
+      ListAttentionItemsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/insights/attention/${encodeURIComponent(String(queryArg.kind))}`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
       }),
     }),
     getStudioPreview: build.query<
@@ -1191,6 +1289,40 @@ export type SignInApiArg = {
 };
 export type SignOutApiResponse = unknown;
 export type SignOutApiArg = void;
+export type RecordSaleApiResponse =
+  /** status 201 Successful Response */ PurchaseResponse;
+export type RecordSaleApiArg = {
+  clientId: string;
+  "Idempotency-Key"?: string;
+  deskSaleRequest: DeskSaleRequest;
+};
+export type GetPurchaseOptionsApiResponse =
+  /** status 200 Successful Response */ PurchaseOptionsResponse;
+export type GetPurchaseOptionsApiArg = {
+  purchaseId: string;
+};
+export type SettlePurchaseApiResponse =
+  /** status 200 Successful Response */ PurchaseResponse;
+export type SettlePurchaseApiArg = {
+  purchaseId: string;
+  "Idempotency-Key"?: string;
+  settlementRequest: SettlementRequest;
+};
+export type RefundPurchaseApiResponse =
+  /** status 200 Successful Response */ PurchaseResponse;
+export type RefundPurchaseApiArg = {
+  purchaseId: string;
+  refundRequest: RefundRequest;
+};
+export type RequestWithdrawalApiResponse = unknown;
+export type RequestWithdrawalApiArg = {
+  purchaseId: string;
+};
+export type DeclineWithdrawalApiResponse = unknown;
+export type DeclineWithdrawalApiArg = {
+  purchaseId: string;
+  withdrawalRefusalRequest: WithdrawalRefusalRequest;
+};
 export type GetBookingOptionsApiResponse =
   /** status 200 Successful Response */ BookingOptionsResponse;
 export type GetBookingOptionsApiArg = {
@@ -1459,6 +1591,27 @@ export type GetEventSeriesApiResponse =
   /** status 200 Successful Response */ EventSeriesResponse;
 export type GetEventSeriesApiArg = {
   eventId: string;
+};
+export type DownloadExportApiResponse = unknown;
+export type DownloadExportApiArg = {
+  kind: ExportKind;
+  from?: string;
+  to?: string;
+};
+export type GetInsightsApiResponse =
+  /** status 200 Successful Response */ InsightsResponse;
+export type GetInsightsApiArg = {
+  period?: InsightsPeriod;
+};
+export type GetAttentionSummaryApiResponse =
+  /** status 200 Successful Response */ AttentionSummary;
+export type GetAttentionSummaryApiArg = void;
+export type ListAttentionItemsApiResponse =
+  /** status 200 Successful Response */ PageAttentionItem;
+export type ListAttentionItemsApiArg = {
+  kind: AttentionKind;
+  cursor?: string | null;
+  limit?: number;
 };
 export type GetStudioPreviewApiResponse =
   /** status 200 Successful Response */ StudioPreviewResponse;
@@ -1899,6 +2052,72 @@ export type SignInRequest = {
   email: string;
   password: string;
 };
+export type ProductType = "single" | "pack" | "subscription";
+export type PurchaseStatus = "pending" | "paid" | "failed" | "refunded";
+export type PaymentKind = "card" | "sepa" | "cash" | "transfer" | "free";
+export type PurchaseResponse = {
+  id: string;
+  studioId: string;
+  clientId: string;
+  clientName: string;
+  productId: string;
+  productName: string;
+  productType: ProductType;
+  subscriptionId: string | null;
+  amountCents: number;
+  amountOwedCents: number;
+  status: PurchaseStatus;
+  isPaymentPending: boolean;
+  isOutcomeUnknown: boolean;
+  failureReason: string | null;
+  paymentKind: PaymentKind;
+  paymentMethodId: string | null;
+  paymentLabel: string;
+  providerTxId: string | null;
+  entitlementId: string | null;
+  credits: number | null;
+  validFrom: string | null;
+  validUntil: string | null;
+  receiptId: string | null;
+  receiptNumber: string | null;
+  createdAt: string;
+  paidAt: string | null;
+  refundedAt: string | null;
+};
+export type DeskSaleRequest = {
+  paymentKind: "cash" | "transfer";
+  reason?: string;
+  productId: string;
+  amountCents: number;
+};
+export type WithdrawalStatus = "open" | "refunded" | "declined";
+export type RefundMethod = "card" | "repaid" | "uncollected";
+export type RefundPreview = {
+  methods: RefundMethod[];
+  unusedCredits: number | null;
+  upcomingBookingCount: number;
+  canEndSubscription: boolean;
+};
+export type PurchaseOptionsResponse = {
+  withdrawBy: string | null;
+  withdrawalStatus: WithdrawalStatus | null;
+  withdrawalRequestedAt: string | null;
+  canSettle: boolean;
+  refund: RefundPreview | null;
+  isRefundPending: boolean;
+};
+export type SettlementRequest = {
+  paymentKind: "cash" | "transfer";
+  reason?: string;
+};
+export type RefundRequest = {
+  method?: RefundMethod | null;
+  reason: string;
+  endsSubscription?: boolean;
+};
+export type WithdrawalRefusalRequest = {
+  reason: string;
+};
 export type UnusableReason =
   | "payment_overdue"
   | "weekly_limit_reached"
@@ -2037,6 +2256,7 @@ export type ClientActionKind =
   | "credits_adjusted"
   | "validity_extended"
   | "purchase_refunded"
+  | "withdrawal_declined"
   | "subscription_ended"
   | "subscription_paused"
   | "note_updated";
@@ -2400,6 +2620,50 @@ export type EventSeriesResponse = {
   /** This event and the following ones */
   following: CancellationImpact;
 };
+export type ExportKind = "clients" | "sales" | "attendance";
+export type RevenueBucket = {
+  firstDay: string;
+  amountCents: number;
+};
+export type ClassStatistics = {
+  title: string;
+  color: string;
+  classCount: number;
+  fillRatio: number;
+  noShowRatio: number;
+};
+export type InsightsResponse = {
+  revenueCents: number;
+  revenueChangeRatio: number | null;
+  revenueBuckets: RevenueBucket[];
+  monthlyRecurringCents: number;
+  fillRatio: number | null;
+  classes: ClassStatistics[];
+};
+export type InsightsPeriod = "week" | "month" | "year";
+export type AttentionSummary = {
+  readyDebitCount: number;
+  readyDebitCents: number;
+  unsentBatchCount: number;
+  overdueCount: number;
+  overdueCents: number;
+  withdrawalCount: number;
+  lapsedCount: number;
+};
+export type AttentionItem = {
+  id: string;
+  clientId: string;
+  clientName: string;
+  since: string;
+  purchaseId: string | null;
+  productName: string | null;
+  amountCents: number | null;
+};
+export type PageAttentionItem = {
+  items: AttentionItem[];
+  nextCursor: string | null;
+};
+export type AttentionKind = "overdue" | "withdrawals" | "lapsed";
 export type StudioPreviewResponse = {
   id: string;
   name: string;
@@ -2530,38 +2794,6 @@ export type CheckoutQuote = {
   commitmentEndsAt: string | null;
   minimumTotalCents: number;
   cancelNoticeDays: number;
-};
-export type ProductType = "single" | "pack" | "subscription";
-export type PurchaseStatus = "pending" | "paid" | "failed" | "refunded";
-export type PaymentKind = "card" | "sepa" | "cash" | "transfer" | "free";
-export type PurchaseResponse = {
-  id: string;
-  studioId: string;
-  clientId: string;
-  clientName: string;
-  productId: string;
-  productName: string;
-  productType: ProductType;
-  subscriptionId: string | null;
-  amountCents: number;
-  amountOwedCents: number;
-  status: PurchaseStatus;
-  isPaymentPending: boolean;
-  isOutcomeUnknown: boolean;
-  failureReason: string | null;
-  paymentKind: PaymentKind;
-  paymentMethodId: string | null;
-  paymentLabel: string;
-  providerTxId: string | null;
-  entitlementId: string | null;
-  credits: number | null;
-  validFrom: string | null;
-  validUntil: string | null;
-  receiptId: string | null;
-  receiptNumber: string | null;
-  createdAt: string;
-  paidAt: string | null;
-  refundedAt: string | null;
 };
 export type PurchaseRequest = {
   productId: string;
@@ -3077,6 +3309,12 @@ export const {
   useSignUpMutation,
   useSignInMutation,
   useSignOutMutation,
+  useRecordSaleMutation,
+  useGetPurchaseOptionsQuery,
+  useSettlePurchaseMutation,
+  useRefundPurchaseMutation,
+  useRequestWithdrawalMutation,
+  useDeclineWithdrawalMutation,
   useGetBookingOptionsQuery,
   useCreateBookingMutation,
   useCreateWalkInMutation,
@@ -3125,6 +3363,10 @@ export const {
   useGetEventQuery,
   useCancelEventMutation,
   useGetEventSeriesQuery,
+  useDownloadExportQuery,
+  useGetInsightsQuery,
+  useGetAttentionSummaryQuery,
+  useListAttentionItemsQuery,
   useGetStudioPreviewQuery,
   useJoinStudioMutation,
   useListNotificationsQuery,

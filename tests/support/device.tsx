@@ -32,6 +32,8 @@ function createDeviceState() {
     sharedFiles: [] as SharedFile[],
     reminderPermission: 'undetermined' as ReminderPermission,
     reminders: [] as Reminder[],
+    /** The reminder whose tap launches the app. */
+    launchReminderEventId: null as string | null,
     tapReminder: (_eventId: string) => {},
   };
 }
@@ -78,6 +80,7 @@ function createAdapters(): Adapters {
       replaceReminders: async (reminders) => void (device.reminders = reminders),
       subscribeToTaps(onTap) {
         device.tapReminder = onTap;
+        if (device.launchReminderEventId) onTap(device.launchReminderEventId);
         return () => undefined;
       },
     },

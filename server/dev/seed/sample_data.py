@@ -147,13 +147,46 @@ PRODUCTS: list[dict[str, Any]] = [
     },
 ]
 
-CLIENT_NAMES = """\
-Anaïs Blanc, David Klein, Emma Ferreira, Inès Nadal, Jonas Meier, Zoë O'Brien, Mathis Girard, \
-Chloé Perrin, Karim Benali, Sofia Marques, Louis Fontaine, Nora Lindqvist, Théo Lambert, \
-Amélie Rousseau, Pablo Ortega, Julie Mercier, Yasmine Haddad, Felix Braun, Margaux Petit, \
-Tiago Almeida, Élise Garnier, Noah Weber, Lucía Romero, Baptiste Roy, Hanna Kowalski, \
-Omar Diallo, Clara Dupont, Rémi Faure, Maya Cohen, Victor Leroy, Aïcha Traoré, Paul Schneider, \
-Léonie Muller, Marco Bianchi, Salomé Picard, Arthur Morel, Linh Nguyen, Oscar Vidal""".split(", ")
+CLIENT_NAMES = [
+    "Anaïs Blanc",
+    "David Klein",
+    "Emma Ferreira",
+    "Inès Nadal",
+    "Jonas Meier",
+    "Zoë O'Brien",
+    "Mathis Girard",
+    "Chloé Perrin",
+    "Karim Benali",
+    "Sofia Marques",
+    "Louis Fontaine",
+    "Nora Lindqvist",
+    "Théo Lambert",
+    "Amélie Rousseau",
+    "Pablo Ortega",
+    "Julie Mercier",
+    "Yasmine Haddad",
+    "Felix Braun",
+    "Margaux Petit",
+    "Tiago Almeida",
+    "Élise Garnier",
+    "Noah Weber",
+    "Lucía Romero",
+    "Baptiste Roy",
+    "Hanna Kowalski",
+    "Omar Diallo",
+    "Clara Dupont",
+    "Rémi Faure",
+    "Maya Cohen",
+    "Victor Leroy",
+    "Aïcha Traoré",
+    "Paul Schneider",
+    "Léonie Muller",
+    "Marco Bianchi",
+    "Salomé Picard",
+    "Arthur Morel",
+    "Linh Nguyen",
+    "Oscar Vidal",
+]
 
 CREDITOR = {
     "name": "Studio Alma",

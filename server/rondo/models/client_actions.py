@@ -15,6 +15,7 @@ class ClientActionKind(StrEnum):
     CREDITS_ADJUSTED = "credits_adjusted"
     VALIDITY_EXTENDED = "validity_extended"
     PURCHASE_REFUNDED = "purchase_refunded"
+    WITHDRAWAL_DECLINED = "withdrawal_declined"
     SUBSCRIPTION_ENDED = "subscription_ended"
     SUBSCRIPTION_PAUSED = "subscription_paused"
     NOTE_UPDATED = "note_updated"
