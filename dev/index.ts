@@ -2,6 +2,7 @@ import { Platform } from 'react-native';
 import { nativeAdapters } from '../nativeAdapters';
 import { registerApp } from '../registerApp';
 import { browserAdapters } from './browser/browserAdapters';
+import { DevPanel } from './DevPanel';
 import { devApiUrl, getDevNow } from './devServer';
 import { createFakeBillingGateway } from './fakeBilling';
 import { TestCards } from './TestCards';
@@ -13,6 +14,7 @@ registerApp({
   apiUrl: devApiUrl,
   getNow: getDevNow,
   createBillingGateway: createFakeBillingGateway,
+  Overlay: DevPanel,
   SignInExtras: TestLogins,
   CardFormExtras: TestCards,
 });

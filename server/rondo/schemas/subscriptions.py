@@ -101,6 +101,8 @@ class SubscriptionDetailResponse(SubscriptionResponse):
     today: date
     # Oldest first: the latest billed periods, then the upcoming payments.
     timeline: list[TimelineEntry]
+    # The payments before `ends_on` that are not billed yet. None without an end date.
+    remaining_payment_count: int | None
     # After checkout, the purchase of the first period.
     latest_purchase_id: UUID | None
     # The entitlement of the period that includes `today`.

@@ -128,7 +128,7 @@ async def test_past_due_subscription_cannot_be_paused(billing, coach):
 
     response = await billing.post_pause(subscription, "2027-02-15", "2027-02-20", actor=coach)
 
-    assert read_refusal(response) == (409, "payment_overdue")
+    assert read_refusal(response) == (409, "pause_while_overdue")
 
 
 @pytest.mark.parametrize(

@@ -36,6 +36,13 @@ def calculate_period_end(managed: ManagedSubscription) -> date:
     return calculate_end_date(managed, waives_commitment=True, waives_notice=True)
 
 
+def count_remaining_payments(managed: ManagedSubscription) -> int | None:
+    ends_on, next_index = managed.subscription.ends_on, managed.subscription.billed_period_count
+    return (
+        None if ends_on is None else len(managed.calendar.list_billing_dates(next_index, ends_on))
+    )
+
+
 async def build_cancellation_preview(
     transaction: Transaction, managed: ManagedSubscription
 ) -> CancellationPreview:
@@ -81,9 +88,7 @@ async def request_cancellation(transaction: Transaction, managed: ManagedSubscri
         await check_no_unknown_charge(transaction, subscription)
     ends_on = calculate_end_date(managed)
     await schedule_end(transaction, managed, ends_on)
-    payment_count = (
-        managed.calendar.count_periods_before(ends_on) - subscription.billed_period_count
-    )
+    payment_count = count_remaining_payments(managed) or 0
     has_payments = payment_count > 0 and subscription.price_cents > 0
     await notify_client(
         transaction,

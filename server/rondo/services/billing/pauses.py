@@ -58,7 +58,7 @@ async def build_paused_calendar(
     """Raises unless the caller may add `pause`."""
     check_pause_permission(managed)
     if managed.subscription.status is SubscriptionStatus.PAST_DUE:
-        raise ConflictError("payment_overdue", "A past due subscription cannot be paused")
+        raise ConflictError("pause_while_overdue", "A past due subscription cannot be paused")
     await check_no_unknown_charge(transaction, managed.subscription)
     check_pause_dates(managed, pause)
     return managed.calendar.replace_pauses([*managed.calendar.pauses, pause])

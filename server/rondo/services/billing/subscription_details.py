@@ -16,6 +16,7 @@ from rondo.models.purchases import (
 from rondo.models.subscriptions import ENDED_STATUSES, Subscription, SubscriptionStatus
 from rondo.schemas.subscriptions import SubscriptionDetailResponse, TimelineEntry, TimelineStatus
 from rondo.services.access import Caller
+from rondo.services.billing.cancellations import count_remaining_payments
 from rondo.services.billing.management import ManagedSubscription, read_managed_subscription
 from rondo.services.billing.pauses import has_pause_permission
 from rondo.services.billing.subscription_lists import list_subscription_responses
@@ -46,6 +47,7 @@ async def get_subscription_detail(
         **dict(summary),
         today=managed.today,
         timeline=[*billed_entries, *list_upcoming_entries(managed)],
+        remaining_payment_count=count_remaining_payments(managed),
         latest_purchase_id=billed_entries[-1].purchase_id if billed_entries else None,
         current_entitlement_id=entitlement.id if entitlement else None,
         credits_left=count_credits_left(entitlement),

@@ -1,0 +1,50 @@
+import type { ApiClient } from '../../support/apiServer';
+import type { ScreenCase } from '../screenCase';
+
+async function findOwnSubscriptionId(api: ApiClient): Promise<string> {
+  return (await api.get('/me/subscriptions')).items[0].id;
+}
+
+async function findCamilleSubscriptionId(api: ApiClient): Promise<string> {
+  const [client] = (await api.get('/clients?search=client@example.com')).items;
+  return (await api.get(`/clients/${client.id}/subscriptions`)).items[0].id;
+}
+
+const getOwnPath = (prefix: string) => async (api: ApiClient) =>
+  prefix + (await findOwnSubscriptionId(api));
+const getCoachPath = (prefix: string) => async (api: ApiClient) =>
+  prefix + (await findCamilleSubscriptionId(api));
+
+export const screenCases: ScreenCase[] = [
+  { name: 'subscriptions', account: 'client', emptyAccount: 'newClient', path: '/subscriptions' },
+  { name: 'subscription', account: 'client', path: getOwnPath('/subscriptions/') },
+  {
+    name: 'subscription-cancel',
+    account: 'client',
+    path: getOwnPath('/subscriptions/'),
+    prepare: (page, t) => page.getByRole('button', { name: t('billing.cancel.action') }).click(),
+  },
+  {
+    name: 'subscription-method',
+    account: 'client',
+    path: getOwnPath('/subscription-method?subscriptionId='),
+  },
+  { name: 'subscription-overdue', account: 'overdueClient', path: getOwnPath('/subscriptions/') },
+  {
+    name: 'subscription-pay-now',
+    account: 'overdueClient',
+    path: getOwnPath('/pay-subscription?subscriptionId='),
+  },
+  { name: 'subscription-coach', account: 'coach', path: getCoachPath('/subscriptions/') },
+  {
+    name: 'subscription-pause',
+    account: 'coach',
+    path: getCoachPath('/pause-subscription?subscriptionId='),
+  },
+  {
+    name: 'subscription-end',
+    account: 'coach',
+    path: getCoachPath('/subscriptions/'),
+    prepare: (page, t) => page.getByRole('button', { name: t('billing.end.action') }).click(),
+  },
+];
