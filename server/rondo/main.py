@@ -7,14 +7,12 @@ from pydantic.alias_generators import to_camel
 
 from rondo.context import Adapters, Context
 from rondo.discovery import import_submodules
+from rondo.routers.body_limits import BodyLimitMiddleware
 from rondo.routers.error_handlers import register_error_handlers
 from rondo.routers.request_logging import RequestLoggingMiddleware
 from rondo.schemas.base import ErrorResponse
 from rondo.services.live.hub import LiveUpdateHub
 from rondo.settings import Settings
-
-# Upload routes declare their own, larger limit.
-MAX_BODY_BYTES = 64 * 1024
 
 
 def get_operation_id(route: APIRoute) -> str:
@@ -39,8 +37,8 @@ def create_api() -> FastAPI:
         lifespan=manage_lifespan,
         generate_unique_id_function=get_operation_id,
         responses={"4XX": {"model": ErrorResponse}},
-        max_body_size=MAX_BODY_BYTES,
     )
+    app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(RequestLoggingMiddleware)
     register_error_handlers(app)
     for module in import_submodules("rondo.routers"):

@@ -1026,6 +1026,17 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.creditorRequest,
       }),
     }),
+    listSepaCountries: build.query<
+      ListSepaCountriesApiResponse,
+      ListSepaCountriesApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/sepa/countries`,
+        params: {
+          locale: queryArg.locale,
+        },
+      }),
+    }),
     getMandateOffer: build.query<
       GetMandateOfferApiResponse,
       GetMandateOfferApiArg
@@ -1858,6 +1869,11 @@ export type SaveSepaCreditorApiResponse =
   /** status 200 Successful Response */ SepaSetupResponse;
 export type SaveSepaCreditorApiArg = {
   creditorRequest: CreditorRequest;
+};
+export type ListSepaCountriesApiResponse =
+  /** status 200 Successful Response */ PageCountryResponse;
+export type ListSepaCountriesApiArg = {
+  locale: Locale;
 };
 export type GetMandateOfferApiResponse =
   /** status 200 Successful Response */ MandateOfferResponse;
@@ -3011,7 +3027,6 @@ export type RosterWaitlistEntry = {
   position: number;
 };
 export type RosterResponse = {
-  hasStarted: boolean;
   entries: RosterEntry[];
   waitlist: RosterWaitlistEntry[];
 };
@@ -3093,6 +3108,14 @@ export type CreditorRequest = {
   postalCode: string;
   city: string;
   country: string;
+};
+export type CountryResponse = {
+  code: string;
+  name: string;
+};
+export type PageCountryResponse = {
+  items: CountryResponse[];
+  nextCursor: string | null;
 };
 export type MandateOfferResponse = {
   creditorName: string;
@@ -3415,6 +3438,7 @@ export const {
   useRejectSepaBatchMutation,
   useGetSepaSetupQuery,
   useSaveSepaCreditorMutation,
+  useListSepaCountriesQuery,
   useGetMandateOfferQuery,
   useGetMandateQuery,
   useListReturnReasonsQuery,
