@@ -1,0 +1,63 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { WriteButton } from '@/components/form/WriteButton';
+import { ListRow } from '@/components/ui/ListRow';
+import { useStopStandingBooking } from '@/hooks/booking/useStopStandingBooking';
+import { useFormatters } from '@/hooks/useFormatters';
+import type { EventResponse, StandingBookingResponse } from '@/services/api/generated';
+import { WaitlistBadge } from './BookingBadge';
+import { DateTile } from './DateTile';
+import { RowSection } from './RowSection';
+
+type Props = { standingBookings: StandingBookingResponse[]; awaitedEvents: EventResponse[] };
+
+/** What will become a booking by itself: standing bookings and waitlist entries. */
+export function PendingBookings({ standingBookings, awaitedEvents }: Props) {
+  const { t } = useTranslation();
+  const { formatDate, formatRelativeDay, formatTime } = useFormatters();
+  const stopStandingBooking = useStopStandingBooking();
+
+  return (
+    <>
+      <RowSection
+        title={t('booking.bookings.standing')}
+        rows={standingBookings.map(({ id, title, nextEventId, nextStartAt }) => (
+          <ListRow
+            key={id}
+            icon="repeat"
+            title={title}
+            subtitle={t('booking.standing.slot', {
+              weekday: formatDate(nextStartAt, 'weekday'),
+              time: formatTime(nextStartAt),
+            })}
+            onPress={() => router.push(`/classes/${nextEventId}`)}
+            control={
+              <WriteButton
+                size="small"
+                variant="secondary"
+                label={t('booking.standing.stop')}
+                accessibilityLabel={t('booking.standing.stopClass', { title })}
+                onPress={() => stopStandingBooking(id)}
+              />
+            }
+          />
+        ))}
+      />
+      <RowSection
+        title={t('booking.bookings.waitlist')}
+        rows={awaitedEvents.map((event) => (
+          <ListRow
+            key={event.id}
+            leading={<DateTile startAt={event.startAt} color={event.categoryColor} />}
+            title={event.title}
+            subtitle={`${formatRelativeDay(event.startAt, 'short')}, ${formatTime(event.startAt)}`}
+            trailing={
+              event.myWaitlistPosition && <WaitlistBadge position={event.myWaitlistPosition} />
+            }
+            onPress={() => router.push(`/classes/${event.id}`)}
+          />
+        ))}
+      />
+    </>
+  );
+}

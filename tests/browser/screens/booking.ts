@@ -1,0 +1,72 @@
+import type { EventResponse } from '@/services/api/generated';
+import type { ApiClient } from '../../support/apiServer';
+import type { ScreenCase } from '../screenCase';
+
+function findClassPath(isMatch: (event: EventResponse) => boolean) {
+  return async (api: ApiClient) => {
+    const events: EventResponse[] = (await api.get('/events')).items;
+    const event = events.find((row) => Date.parse(row.cancelDeadline) > Date.now() && isMatch(row));
+    if (!event) throw new Error('The seeded schedule has no matching class');
+    return `/classes/${event.id}`;
+  };
+}
+
+const findOpenClassPath = findClassPath((event) => !event.myBookingId && event.spotsLeft > 0);
+const findFullClassPath = findClassPath(
+  (event) => !event.myBookingId && !event.myWaitlistPosition && event.spotsLeft === 0,
+);
+
+function pressButton(
+  labelKey: 'booking.actions.book' | 'booking.waitlist.join',
+): ScreenCase['prepare'] {
+  return (page, t) => page.getByRole('button', { name: t(labelKey), exact: true }).click();
+}
+
+export const screenCases: ScreenCase[] = [
+  { name: 'schedule', account: 'client', emptyAccount: 'newClient', path: '/schedule' },
+  {
+    name: 'schedule-later-day',
+    account: 'client',
+    path: '/schedule',
+    prepare: (page) => page.getByRole('tab').nth(4).click(),
+  },
+  { name: 'class-detail', account: 'client', path: findOpenClassPath },
+  {
+    name: 'class-booked',
+    account: 'client',
+    path: findClassPath((event) => event.myBookingId !== null),
+  },
+  {
+    name: 'product-picker',
+    account: 'client',
+    path: findOpenClassPath,
+    prepare: pressButton('booking.actions.book'),
+  },
+  {
+    name: 'product-picker-overdue',
+    account: 'overdueClient',
+    path: findOpenClassPath,
+    prepare: pressButton('booking.actions.book'),
+  },
+  {
+    name: 'waitlist-sheet',
+    account: 'client',
+    path: findFullClassPath,
+    prepare: pressButton('booking.waitlist.join'),
+  },
+  { name: 'my-account', account: 'client', emptyAccount: 'newClient', path: '/account' },
+  { name: 'my-account-overdue', account: 'overdueClient', path: '/account' },
+  { name: 'my-bookings', account: 'client', emptyAccount: 'newClient', path: '/bookings' },
+  {
+    name: 'my-bookings-past',
+    account: 'client',
+    path: '/bookings',
+    prepare: (page, t) => page.getByRole('tab', { name: t('booking.bookings.past') }).click(),
+  },
+  {
+    name: 'entitlement-detail',
+    account: 'client',
+    path: async (api) =>
+      `/credits/${(await api.get('/me/entitlements?scope=current')).items[0].id}`,
+  },
+];
