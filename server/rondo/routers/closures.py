@@ -1,10 +1,16 @@
+from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Query
 
 from rondo.routers.dependencies import OwnedStudioDep, StudioDep, TransactionDep
 from rondo.schemas.base import Page
-from rondo.schemas.scheduling import CancellationImpact, ClosureRequest, ClosureResponse
+from rondo.schemas.scheduling import (
+    CancellationImpact,
+    ClosureRange,
+    ClosureRequest,
+    ClosureResponse,
+)
 from rondo.services.scheduling import closures
 
 router = APIRouter(tags=["Closures"])
@@ -16,11 +22,11 @@ async def list_closures(studio: StudioDep, transaction: TransactionDep) -> Page[
     return Page(items=[ClosureResponse.model_validate(row) for row in rows], next_cursor=None)
 
 
-@router.post("/closures/preview")
+@router.get("/closures/preview")
 async def preview_closure(
-    request: ClosureRequest, studio: OwnedStudioDep, transaction: TransactionDep
+    days: Annotated[ClosureRange, Query()], studio: OwnedStudioDep, transaction: TransactionDep
 ) -> CancellationImpact:
-    return await closures.preview_closure(transaction, studio, request)
+    return await closures.preview_closure(transaction, studio, days)
 
 
 @router.post("/closures", status_code=201)

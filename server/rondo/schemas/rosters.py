@@ -29,7 +29,6 @@ class RosterWaitlistEntry(Schema):
 
 
 class RosterResponse(Schema):
-    has_started: bool
     entries: list[RosterEntry]
     waitlist: list[RosterWaitlistEntry]
 

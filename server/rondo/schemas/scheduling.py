@@ -102,10 +102,9 @@ class EventSeriesResponse(Schema):
     following: CancellationImpact = Field(description="This event and the following ones")
 
 
-class ClosureRequest(Schema):
+class ClosureRange(Schema):
     first_day: Day
     last_day: Day
-    reason: Annotated[Line, StringConstraints(max_length=120)] = ""
 
     @field_validator("last_day")
     @classmethod
@@ -116,6 +115,10 @@ class ClosureRequest(Schema):
         if day_count > MAX_CLOSURE_DAYS:
             raise PydanticCustomError("closure_too_long", "The range exceeds one year")
         return last_day
+
+
+class ClosureRequest(ClosureRange):
+    reason: Annotated[Line, StringConstraints(max_length=120)] = ""
 
 
 class ClosureResponse(Schema):

@@ -17,11 +17,11 @@ async def close_studio(planner, **overrides):
     return await planner.send_request("POST", "/closures", **CLOSED_RANGE | overrides)
 
 
-async def test_preview_counts_without_cancelling(planner, events, client):
+async def test_preview_counts_without_cancelling(api, planner, coach, events, client):
     for event in events:
         await planner.book_client(event, client)
 
-    response = await planner.send_request("POST", "/closures/preview", **CLOSED_RANGE)
+    response = await api.get("/closures/preview", params=CLOSED_RANGE, headers=coach.headers)
 
     assert response.json() == {"classCount": 2, "bookingCount": 2, "clientCount": 1}
     assert len(await planner.list_starts()) == 4

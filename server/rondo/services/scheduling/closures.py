@@ -5,7 +5,7 @@ from sqlalchemy import select
 from rondo.context import Transaction
 from rondo.errors import ConflictError, InvalidFieldError, NotFoundError
 from rondo.models.events import Category, Closure, Event, EventSeries, EventStatus
-from rondo.schemas.scheduling import CancellationImpact, ClosureRequest
+from rondo.schemas.scheduling import CancellationImpact, ClosureRange, ClosureRequest
 from rondo.services.access import StudioAccess
 from rondo.services.announcements import announce_studio_change
 from rondo.services.bookings.locks import lock_events_and_clients
@@ -28,34 +28,34 @@ async def list_closures(transaction: Transaction, studio: StudioAccess) -> list[
 
 
 async def check_closure_range(
-    transaction: Transaction, studio: StudioAccess, request: ClosureRequest
+    transaction: Transaction, studio: StudioAccess, days: ClosureRange
 ) -> None:
-    if request.first_day < get_local_date(transaction.now, studio.timezone):
+    if days.first_day < get_local_date(transaction.now, studio.timezone):
         raise InvalidFieldError("firstDay", "start_in_past", "firstDay is before today")
-    if await list_closed_days(transaction, studio.studio_id, request.first_day, request.last_day):
+    if await list_closed_days(transaction, studio.studio_id, days.first_day, days.last_day):
         raise ConflictError("closure_overlap", "The range overlaps another closure")
 
 
 async def list_affected_event_ids(
-    transaction: Transaction, studio: StudioAccess, request: ClosureRequest
+    transaction: Transaction, studio: StudioAccess, days: ClosureRange
 ) -> list[UUID]:
     event_ids = await transaction.session.scalars(
         select(Event.id).where(
             Event.studio_id == studio.studio_id,
             Event.status == EventStatus.SCHEDULED,
             Event.start_at > transaction.now,
-            Event.start_at >= get_day_start(request.first_day, studio.timezone),
-            Event.start_at < get_day_start(request.last_day + ONE_DAY, studio.timezone),
+            Event.start_at >= get_day_start(days.first_day, studio.timezone),
+            Event.start_at < get_day_start(days.last_day + ONE_DAY, studio.timezone),
         )
     )
     return list(event_ids)
 
 
 async def preview_closure(
-    transaction: Transaction, studio: StudioAccess, request: ClosureRequest
+    transaction: Transaction, studio: StudioAccess, days: ClosureRange
 ) -> CancellationImpact:
-    await check_closure_range(transaction, studio, request)
-    event_ids = await list_affected_event_ids(transaction, studio, request)
+    await check_closure_range(transaction, studio, days)
+    event_ids = await list_affected_event_ids(transaction, studio, days)
     return await get_cancellation_impact(transaction, event_ids)
 
 

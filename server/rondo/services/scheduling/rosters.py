@@ -113,9 +113,7 @@ async def get_roster(transaction: Transaction, event: Event) -> RosterResponse:
         )
         for position, user in enumerate(waiting_users, start=1)
     ]
-    return RosterResponse(
-        has_started=event.start_at <= transaction.now, entries=entries, waitlist=waitlist
-    )
+    return RosterResponse(entries=entries, waitlist=waitlist)
 
 
 async def send_roster_message(
