@@ -445,7 +445,13 @@ const injectedRtkApi = api.injectEndpoints({
       RequestVerificationCodeApiResponse,
       RequestVerificationCodeApiArg
     >({
-      query: () => ({ url: `/me/email-verification/code`, method: "POST" }),
+      query: (queryArg) => ({
+        url: `/me/email-verification/code`,
+        method: "POST",
+        params: {
+          keepsUsableCode: queryArg.keepsUsableCode,
+        },
+      }),
     }),
     verifyEmail: build.mutation<VerifyEmailApiResponse, VerifyEmailApiArg>({
       query: (queryArg) => ({
@@ -1531,7 +1537,9 @@ export type ResetPasswordApiArg = {
   resetPasswordRequest: ResetPasswordRequest;
 };
 export type RequestVerificationCodeApiResponse = unknown;
-export type RequestVerificationCodeApiArg = void;
+export type RequestVerificationCodeApiArg = {
+  keepsUsableCode?: boolean;
+};
 export type VerifyEmailApiResponse =
   /** status 200 Successful Response */ UserResponse;
 export type VerifyEmailApiArg = {

@@ -47,6 +47,11 @@ class SepaSetupResponse(Schema):
     is_identifier_locked: bool
 
 
+class CountryResponse(Schema):
+    code: str
+    name: str
+
+
 class SepaMethodRequest(Schema):
     kind: Literal["sepa"]
     holder_name: PartyName

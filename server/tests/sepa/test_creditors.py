@@ -53,3 +53,9 @@ async def test_identifier_is_locked_by_the_first_mandate(sepa, client):
 
 async def test_client_cannot_read_the_creditor(sepa, client):
     assert (await sepa.send_request("GET", "/sepa/creditor", client)).status_code == 403
+
+
+async def test_countries_are_named_in_the_requested_language(new_studio):
+    countries = (await new_studio.fetch_json("GET", "/sepa/countries?locale=de"))["items"]
+
+    assert {"code": "AT", "name": "Österreich"} in countries
