@@ -21,7 +21,8 @@ export const refetchMountedQueries =
     const { queries, subscriptions } = getState().api;
     for (const [cacheKey, entry] of Object.entries(queries)) {
       const isMounted = Object.keys(subscriptions[cacheKey] ?? {}).length > 0;
-      if (!isMounted || !entry?.endpointName || (entry.startedTimeStamp ?? 0) >= changedAt) continue;
+      if (!isMounted || !entry?.endpointName || (entry.startedTimeStamp ?? 0) >= changedAt)
+        continue;
       // Endpoints differ only in their argument type, which `originalArgs` already satisfies.
       const endpoint = api.endpoints[entry.endpointName as 'getMe'];
       const options = { subscribe: false, forceRefetch: true };

@@ -36,6 +36,9 @@ export function createFormatters(locale: string, timeZone: string) {
     formatMoney: (cents: number) => formatEuros(cents, 2),
     /** €89, or €89.50 */
     formatPrice: (cents: number) => formatEuros(cents, cents % 100 === 0 ? 0 : 2),
+    /** 89.00, for a price field */
+    formatAmount: (cents: number) =>
+      getNumberFormat(locale, { minimumFractionDigits: 2, useGrouping: false }).format(cents / 100),
     /** 0.79 becomes 79% */
     formatPercent: (ratio: number) => getNumberFormat(locale, { style: 'percent' }).format(ratio),
     /** Takes a day, or an instant, which it shows in `timeZone`. */

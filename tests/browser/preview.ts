@@ -57,6 +57,8 @@ export async function startPreview({ isSeeded }: { isSeeded: boolean }) {
       },
       ...options,
     });
+    // Without Metro's sockets, saving a file does not reload the page halfway through.
+    await context.routeWebSocket(/\/(hot|message)$/, () => undefined);
     context.setDefaultNavigationTimeout(300_000);
     context.setDefaultTimeout(60_000);
     return context.newPage();

@@ -45,7 +45,8 @@ WEEKLY_CLASSES = [
         time(12, 15),
         45,
         8,
-        "Short, sharp intervals that fit a lunch break. Every move has an easier option. Bring water and a towel.",
+        "Short, sharp intervals that fit a lunch break. "
+        "Every move has an easier option. Bring water and a towel.",
     ),
     WeeklyClass(
         "Vinyasa Flow",

@@ -124,6 +124,14 @@ class StudioHistory:
         for client in self.pack_buyers[-3:]:
             await client.try_request("POST", f"/events/{event['id']}/waitlist")
 
+    async def send_class_news(self, next_event: Any, later_event: Any) -> None:
+        text = "Bring a warm layer: we will finish with a long relaxation."
+        await self.coach.send_request("POST", f"/events/{next_event['id']}/messages", text=text)
+        start_at = datetime.fromisoformat(later_event["startAt"]) + timedelta(minutes=15)
+        await self.coach.send_request(
+            "PATCH", f"/events/{later_event['id']}", startAt=start_at.isoformat()
+        )
+
     async def record_attendance(self) -> None:
         for event in await self.list_events(-7, 0):
             await self.coach.try_request("POST", f"/events/{event['id']}/check-in")
@@ -197,6 +205,7 @@ class StudioHistory:
         for event in (events[2], events[8]):
             await camille.send_request("POST", "/bookings", eventId=event["id"])
         await self.fill_class(events[3])
+        await self.send_class_news(events[2], events[8])
         await self.book_classes(events[:15], self.clients[LAPSED_CLIENT_COUNT:], 0.65)
         await self.book_classes(events[15:], self.clients[LAPSED_CLIENT_COUNT:], 0.2)
 

@@ -6,9 +6,9 @@ from pydantic import StringConstraints
 
 from rondo.models.refunds import RefundMethod, WithdrawalStatus
 from rondo.schemas.base import Cents, Line, Schema
+from rondo.schemas.clients import Reason
 
 OptionalReason = Annotated[Line, StringConstraints(max_length=200)]
-RequiredReason = Annotated[OptionalReason, StringConstraints(min_length=1)]
 
 
 class SettlementRequest(Schema):
@@ -24,12 +24,12 @@ class DeskSaleRequest(SettlementRequest):
 class RefundRequest(Schema):
     # None takes the first of the purchase's refund methods.
     method: RefundMethod | None = None
-    reason: RequiredReason
+    reason: Reason
     ends_subscription: bool = False
 
 
 class WithdrawalRefusalRequest(Schema):
-    reason: RequiredReason
+    reason: Reason
 
 
 class RefundPreview(Schema):
