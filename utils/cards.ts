@@ -33,10 +33,14 @@ export function formatExpiry(text: string): string {
   return year ? `${digits.slice(0, 2)}/${year}` : digits;
 }
 
-/** Returns null unless `text` is a complete `MM/YY`. */
-export function parseExpiry(text: string): { expMonth: number; expYear: number } | null {
-  const match = /^(0[1-9]|1[0-2])\/(\d\d)$/.exec(text);
-  return match && { expMonth: Number(match[1]), expYear: 2000 + Number(match[2]) };
+export function isExpiryComplete(expiry: string): boolean {
+  return /^(0[1-9]|1[0-2])\/\d\d$/.test(expiry);
+}
+
+/** A card is valid through the last day of its month. `today` is a day such as `2027-01-11`. */
+export function isExpiryPast(expiry: string, today: string): boolean {
+  const [month, year] = expiry.split('/');
+  return `20${year}-${month}` < today.slice(0, 7);
 }
 
 export function isCardNumberValid(number: string): boolean {
@@ -45,4 +49,14 @@ export function isCardNumberValid(number: string): boolean {
 
 export function isCvcValid(cvc: string, number: string): boolean {
   return cardValidator.cvv(cvc, detectCardBrand(number)?.code.size ?? [3, 4]).isValid;
+}
+
+export function toCardDetails({ number, expiry, cvc }: CardFields) {
+  const [month, year] = expiry.split('/');
+  return {
+    number: extractDigits(number),
+    expMonth: Number(month),
+    expYear: 2000 + Number(year),
+    cvc,
+  };
 }

@@ -2398,6 +2398,7 @@ export type ImportPreviewResponse = {
   expiredBalanceCount: number;
   defaultValidityCount: number;
   defaultValidityDays: number;
+  creditHolderCount: number;
   rows: PreviewRowResponse[];
   errors: RowErrorResponse[];
 };
@@ -2410,6 +2411,7 @@ export type ImportOptionsRequest = {
   mapping: ColumnAssignment[];
   dateOrder?: DateOrder | null;
   defaultValidityDays?: number;
+  addToExistingCredits?: boolean;
 };
 export type ImportCounts = {
   newClientCount: number;
@@ -2424,6 +2426,7 @@ export type ApplyImportRequest = {
   mapping: ColumnAssignment[];
   dateOrder?: DateOrder | null;
   defaultValidityDays?: number;
+  addToExistingCredits?: boolean;
   skipInvalidRows?: boolean;
   sendInvitations?: boolean;
 };
