@@ -1,5 +1,6 @@
 from fastapi import APIRouter, UploadFile
 
+from rondo.routers.body_limits import MULTIPART_OVERHEAD_BYTES
 from rondo.routers.dependencies import CoachDep, ContextDep, OwnedStudioDep, TransactionDep
 from rondo.schemas.base import Page
 from rondo.schemas.sepa_returns import (
@@ -13,8 +14,6 @@ from rondo.services.sepa.outcomes import record_returns
 from rondo.services.sepa.return_previews import MAX_BANK_FILE_BYTES, preview_returns
 
 router = APIRouter(prefix="/sepa", tags=["sepa"])
-
-MULTIPART_OVERHEAD_BYTES = 16 * 1024
 
 
 @router.get("/return-reasons")

@@ -7,10 +7,12 @@ from rondo.services.sepa.outcomes import (
     find_uncollectable_debit_ids,
     settle_debit,
 )
+from rondo.services.sepa.pre_notifications import announce_delayed_debit, find_delayed_debit_ids
 from rondo.services.sepa.reminders import find_studio_ids_to_remind, remind_coach
 from rondo.tasks.jobs import Job
 
 JOBS = [
+    Job("announce_delays", timedelta(minutes=1), find_delayed_debit_ids, announce_delayed_debit),
     Job("settle_debits", timedelta(minutes=15), find_settled_debit_ids, settle_debit),
     Job("lapse_mandates", timedelta(hours=1), find_lapsed_mandate_ids, disable_lapsed_mandate),
     Job(

@@ -46,6 +46,24 @@ async def test_collection_waits_for_the_latest_announced_date(sepa, clock, clien
     assert (await sepa.create_batch())["collectionDate"] == "2027-01-18"
 
 
+async def test_delayed_debit_is_announced_again_two_days_ahead(
+    sepa, context, factory, clock, purchase
+):
+    clock.advance(days=14)
+    await sepa.create_batch()
+
+    await run_due_jobs(context)
+
+    notifications = await list_notifications(factory, "sepa_pre_notification")
+    assert "27 January 2027" in max(notifications, key=lambda item: item.created_at).body
+
+
+async def test_punctual_debit_is_announced_once(context, factory, sent_batch):
+    await run_due_jobs(context)
+
+    assert len(await list_notifications(factory, "sepa_pre_notification")) == 1
+
+
 async def test_concurrent_requests_put_a_debit_in_one_batch(sepa, purchase):
     requests = [sepa.send_request("POST", "/sepa/batches") for _ in range(4)]
 

@@ -1,5 +1,6 @@
 """A batch's life cycle. Each step is a fixed number of statements, whatever the batch's size."""
 
+from collections.abc import Sequence
 from datetime import date
 from uuid import UUID
 
@@ -18,6 +19,7 @@ from rondo.services.sepa.batch_lists import is_batch_settled
 from rondo.services.sepa.business_days import add_business_days, roll_to_business_day
 from rondo.services.sepa.creditors import get_creditor
 from rondo.services.sepa.debits import IS_COLLECTABLE, summarize_ready_debits
+from rondo.services.sepa.pre_notifications import MAX_DELAY_DAYS, get_earliest_announced_date
 from rondo.services.sepa.references import BATCH_PREFIX, generate_reference
 
 MAX_BATCH_SIZE = 10_000
@@ -29,18 +31,27 @@ def get_collection_date(upload_date: date, earliest_date: date) -> date:
     return max(earliest_date, add_business_days(roll_to_business_day(upload_date), 1))
 
 
+def plan_collection_date(today: date, announced_dates: Sequence[date]) -> date:
+    """No debit is collected before its announced date, and a delayed one is announced again."""
+    collection_date = get_collection_date(today, max(announced_dates))
+    if (collection_date - min(announced_dates)).days > MAX_DELAY_DAYS:
+        return max(collection_date, get_earliest_announced_date(today))
+    return collection_date
+
+
 async def get_ready_debits(transaction: Transaction, studio: StudioAccess) -> ReadyDebitsResponse:
     summary = await summarize_ready_debits(transaction, studio.studio_id)
-    announced_date = await transaction.session.scalar(
-        select(func.max(DirectDebit.announced_date)).where(
-            DirectDebit.studio_id == studio.studio_id, IS_COLLECTABLE
-        )
+    result = await transaction.session.scalars(
+        select(DirectDebit.announced_date)
+        .distinct()
+        .where(DirectDebit.studio_id == studio.studio_id, IS_COLLECTABLE)
     )
+    announced_dates = result.all()
     today = get_local_date(transaction.now, studio.timezone)
     return ReadyDebitsResponse(
         count=summary.count,
         total_cents=summary.total_cents,
-        collection_date=get_collection_date(today, announced_date) if announced_date else None,
+        collection_date=plan_collection_date(today, announced_dates) if announced_dates else None,
     )
 
 
@@ -72,13 +83,13 @@ async def create_batch(
         raise ConflictError("no_ready_debits", "No debit is ready for a batch")
 
     today = get_local_date(transaction.now, studio.timezone)
-    announced_date = max(debit.announced_date for debit in debits)
+    announced_dates = [debit.announced_date for debit in debits]
     batch = await transaction.insert_row(
         SepaBatch(
             studio_id=studio.studio_id,
             reference=generate_reference(BATCH_PREFIX),
             status=BatchStatus.UNSENT,
-            collection_date=get_collection_date(today, announced_date),
+            collection_date=plan_collection_date(today, announced_dates),
             debit_count=len(debits),
             total_cents=sum(debit.amount_cents for debit in debits),
             idempotency_key=idempotency_key,

@@ -1,22 +1,17 @@
 """A debit from its creation until it enters a batch."""
 
 from dataclasses import dataclass
-from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import exists, func, select, update
 
 from rondo.context import Transaction
-from rondo.models.notifications import NotificationTopic, SubjectKind
 from rondo.models.payment_methods import PaymentMethod
 from rondo.models.purchases import PaymentAttempt, Purchase
 from rondo.models.sepa import DebitStatus, DirectDebit, SepaMandate
 from rondo.models.studios import Studio
 from rondo.services.dates import get_local_date
-from rondo.services.notifications.messages import Money
-from rondo.services.notifications.outbox import notify_users
-from rondo.services.sepa.business_days import roll_to_business_day
-from rondo.services.sepa.mandates import PRE_NOTIFICATION_DAYS
+from rondo.services.sepa.pre_notifications import get_earliest_announced_date, send_pre_notification
 from rondo.services.sepa.references import DEBIT_PREFIX, generate_reference
 
 HAS_DISABLED_MANDATE = (
@@ -57,28 +52,11 @@ async def create_direct_debit(
             reference=generate_reference(DEBIT_PREFIX),
             status=DebitStatus.READY,
             amount_cents=purchase.amount_cents,
-            announced_date=roll_to_business_day(today + timedelta(days=PRE_NOTIFICATION_DAYS)),
+            announced_date=get_earliest_announced_date(today),
             created_at=transaction.now,
         )
     )
-    await notify_users(
-        transaction,
-        [method.user_id],
-        studio_id=purchase.studio_id,
-        topic=NotificationTopic.PAYMENTS,
-        message_key="sepa_pre_notification",
-        values={
-            "amount": Money(debit.amount_cents),
-            "date": debit.announced_date,
-            "product": purchase.name,
-            "iban": mandate.masked_iban,
-            "reference": mandate.reference,
-            "identifier": mandate.creditor_identifier,
-        },
-        subject_kind=SubjectKind.PURCHASE,
-        subject_id=purchase.id,
-        is_email_required=True,
-    )
+    await send_pre_notification(transaction, debit)
     return debit
 
 
