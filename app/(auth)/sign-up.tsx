@@ -76,7 +76,13 @@ export default function SignUpScreen() {
           label={t('accounts.fields.password')}
           returnKeyType="next"
         />
-        <PhoneField form={form} name="phone" returnKeyType="done" onSubmitEditing={submit} />
+        <PhoneField
+          form={form}
+          name="phone"
+          isCoach={isCoach}
+          returnKeyType="done"
+          onSubmitEditing={submit}
+        />
         <Button
           variant="link"
           size="small"

@@ -26,16 +26,19 @@ export function NameField<Values extends FieldValues>(props: Props<Values>) {
   );
 }
 
-export function PhoneField<Values extends FieldValues>(props: Props<Values>) {
+export function PhoneField<Values extends FieldValues>(
+  props: Props<Values> & { isCoach: boolean },
+) {
+  const { isCoach, ...field } = props;
   const { t } = useTranslation();
   return (
     <FormTextField
       label={t('accounts.fields.phone')}
-      hint={t('accounts.fields.phoneHint')}
+      hint={t(isCoach ? 'accounts.fields.optional' : 'accounts.fields.phoneHint')}
       rules={useFieldRules().phone()}
       autoComplete="tel"
       inputMode="tel"
-      {...props}
+      {...field}
     />
   );
 }

@@ -39,7 +39,13 @@ export default function EditProfileScreen() {
       <FormBody>
         <PhotoField owner={{ kind: 'profile' }} name={user.name} photoUrl={user.photoUrl} />
         <NameField form={form} name="name" nextField="phone" />
-        <PhoneField form={form} name="phone" returnKeyType="done" onSubmitEditing={submit} />
+        <PhoneField
+          form={form}
+          name="phone"
+          isCoach={user.role === 'coach'}
+          returnKeyType="done"
+          onSubmitEditing={submit}
+        />
         <FieldFrame label={t('accounts.fields.email')}>
           <FieldButton
             label={t('accounts.changeEmail.title')}

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { EmailCodeField } from '@/components/accounts/EmailCodeField';
@@ -29,6 +30,11 @@ export default function VerifyEmailScreen() {
     goBack();
   });
 
+  // The code from sign-up has often expired by the time the user opens this screen.
+  useEffect(() => {
+    void requestVerificationCode({ keepsUsableCode: true });
+  }, [requestVerificationCode]);
+
   return (
     <Screen
       header={
@@ -47,7 +53,7 @@ export default function VerifyEmailScreen() {
         <EmailCodeField
           form={form}
           name="code"
-          requestCode={() => requestVerificationCode().unwrap()}
+          requestCode={() => requestVerificationCode({}).unwrap()}
           onFilled={submit}
         />
         <Button

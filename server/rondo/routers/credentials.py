@@ -1,6 +1,7 @@
 from http import HTTPStatus
+from typing import Annotated
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Query
 
 from rondo.routers.dependencies import CallerDep, ContextDep
 from rondo.routers.ip_addresses import IpAddressDep
@@ -40,8 +41,12 @@ async def reset_password(
 
 
 @router.post("/me/email-verification/code", status_code=HTTPStatus.NO_CONTENT)
-async def request_verification_code(caller: CallerDep, context: ContextDep) -> None:
-    await send_verification_code(context, caller.user_id)
+async def request_verification_code(
+    caller: CallerDep,
+    context: ContextDep,
+    keeps_usable_code: Annotated[bool, Query(alias="keepsUsableCode")] = False,
+) -> None:
+    await send_verification_code(context, caller.user_id, keeps_usable_code=keeps_usable_code)
 
 
 @router.post("/me/email-verification")

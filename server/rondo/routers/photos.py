@@ -7,6 +7,7 @@ from fastapi import APIRouter, Path, Response, UploadFile
 from rondo.models.events import Category
 from rondo.models.studios import Studio
 from rondo.models.users import User
+from rondo.routers.body_limits import MULTIPART_OVERHEAD_BYTES
 from rondo.routers.dependencies import CallerDep, CoachDep, ContextDep
 from rondo.schemas.photos import PhotoResponse
 from rondo.services.accounts.images import MAX_PHOTO_BYTES
@@ -17,8 +18,6 @@ from rondo.services.accounts.photos import (
     replace_photo,
     set_photo_key,
 )
-
-MULTIPART_OVERHEAD_BYTES = 16 * 1024
 
 router = APIRouter(tags=["photos"], max_body_size=MAX_PHOTO_BYTES + MULTIPART_OVERHEAD_BYTES)
 

@@ -78,6 +78,17 @@ async def test_requested_verification_code_replaces_an_expired_one(api, context,
     assert response.status_code == 200
 
 
+@pytest.mark.parametrize(("elapsed_minutes", "expected_email_count"), [(29, 1), (30, 2)])
+async def test_keeps_usable_code_sends_a_code_only_after_expiry(
+    api, context, clock, headers, elapsed_minutes, expected_email_count
+):
+    clock.advance(minutes=elapsed_minutes)
+
+    await api.post("/me/email-verification/code?keepsUsableCode=true", headers=headers)
+
+    assert len(await deliver_emails(context)) == expected_email_count
+
+
 async def test_verification_code_does_not_reset_the_password(api, context, headers):
     assert (await post_reset(api, await read_latest_code(context))).status_code == 422
 

@@ -15,7 +15,7 @@ from rondo.schemas.auth import (
 from rondo.schemas.users import UserResponse
 from rondo.services.access import Caller
 from rondo.services.accounts.authentication import flush_account_email, start_session
-from rondo.services.accounts.one_time_codes import redeem_code, send_code
+from rondo.services.accounts.one_time_codes import find_usable_code, redeem_code, send_code
 from rondo.services.accounts.passwords import hash_password, verify_password
 from rondo.services.accounts.rate_limits import check_rate_limit, limit_failures
 from rondo.services.accounts.sessions import revoke_user_sessions
@@ -80,7 +80,13 @@ async def reset_password_by_code(
         raise InvalidCodeError
 
 
-async def send_verification_code(context: Context, user_id: UUID) -> None:
+async def send_verification_code(
+    context: Context, user_id: UUID, *, keeps_usable_code: bool
+) -> None:
+    if keeps_usable_code:
+        async with context.begin_transaction() as transaction:
+            if await find_usable_code(transaction, user_id, CodePurpose.EMAIL_VERIFICATION):
+                return
     await check_rate_limit(context, "verification_code", user_id, 5, HOUR)
     async with context.begin_transaction() as transaction:
         user = await lock_account(transaction, user_id)

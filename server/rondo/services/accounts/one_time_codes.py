@@ -3,6 +3,7 @@
 import hmac
 import secrets
 from datetime import timedelta
+from uuid import UUID
 
 from sqlalchemy import delete, select
 
@@ -40,18 +41,24 @@ async def send_code(transaction: Transaction, user: User, purpose: CodePurpose) 
     )
 
 
-async def redeem_code(
-    transaction: Transaction, user: User, purpose: CodePurpose, code: str
-) -> bool:
-    """Returns False for a wrong `code`. It does not raise, since the attempt must be committed."""
-    stored_code = await transaction.session.scalar(
+async def find_usable_code(
+    transaction: Transaction, user_id: UUID, purpose: CodePurpose
+) -> OneTimeCode | None:
+    return await transaction.session.scalar(
         select(OneTimeCode).where(
-            OneTimeCode.user_id == user.id,
+            OneTimeCode.user_id == user_id,
             OneTimeCode.purpose == purpose,
             OneTimeCode.expires_at > transaction.now,
             OneTimeCode.attempt_count < MAX_ATTEMPTS_PER_CODE,
         )
     )
+
+
+async def redeem_code(
+    transaction: Transaction, user: User, purpose: CodePurpose, code: str
+) -> bool:
+    """Returns False for a wrong `code`. It does not raise, since the attempt must be committed."""
+    stored_code = await find_usable_code(transaction, user.id, purpose)
     if stored_code is None:
         return False
     expected_digest = stored_code.code_digest

@@ -1,7 +1,7 @@
 """The choices of the time zone picker. Hermes can neither list time zones nor name them."""
 
 from datetime import datetime, timedelta
-from functools import cache
+from functools import cache, lru_cache
 from importlib.resources import files
 from zoneinfo import ZoneInfo
 
@@ -21,13 +21,19 @@ def load_country_codes() -> dict[str, str]:
 
 
 def describe_timezones(locale: Locale, now: datetime) -> list[TimezoneResponse]:
+    return describe_timezones_at(locale, now.replace(minute=0, second=0, microsecond=0))
+
+
+@lru_cache(maxsize=len(Locale))
+def describe_timezones_at(locale: Locale, hour_start: datetime) -> list[TimezoneResponse]:
+    """Cached, since naming 400 zones would block the event loop on every request."""
     format_locale = FORMAT_LOCALES[locale]
     return [
         TimezoneResponse(
             name=name,
             city=get_timezone_location(ZoneInfo(name), format_locale, return_city=True),
             country=format_locale.territories[country_code],
-            utc_offset_minutes=get_utc_offset_minutes(name, now),
+            utc_offset_minutes=get_utc_offset_minutes(name, hour_start),
         )
         for name, country_code in sorted(load_country_codes().items())
     ]
