@@ -21,7 +21,7 @@ RangeBound = Annotated[
 
 
 class EventResponse(Schema):
-    """Flat, because the schedule serializes a hundred of these per request."""
+    """Flat, because each field is one column of the schedule's statement."""
 
     id: UUID
     studio_id: UUID

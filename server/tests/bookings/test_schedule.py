@@ -3,6 +3,7 @@ from datetime import timedelta
 import pytest
 
 from rondo.models.events import EventStatus
+from rondo.schemas.events import EventResponse
 from tests.support.booking import (
     book_event,
     get_event,
@@ -121,3 +122,16 @@ async def test_only_the_coach_sees_attendance_counts(api, clock, coach, client, 
 
     assert (await get_event(api, coach, event))["attendedCount"] == 1
     assert (await get_event(api, client, event))["attendedCount"] is None
+
+
+async def test_schedule_json_equals_the_response_model(api, factory, coach, client, pack):
+    event = await factory.create_event(coach.studio, description='Say "hi" \\ \n <b>é</b> 🙂')
+    await book_event(api, client, event)
+    expected_item = EventResponse.model_validate(await get_event(api, client, event))
+
+    page = await get_json(api, client, "/events")
+
+    assert page == {
+        "items": [expected_item.model_dump(mode="json", by_alias=True)],
+        "nextCursor": None,
+    }

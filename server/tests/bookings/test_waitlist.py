@@ -166,3 +166,12 @@ async def test_spot_freed_after_the_start_is_not_offered(
 
     assert await list_booked_membership_ids(factory) == set()
     assert await list_message_keys(factory, waiting_clients[0]) == []
+
+
+async def test_raised_capacity_books_the_first_waiting_client(
+    api, factory, coach, event, waiting_clients
+):
+    await api.patch(f"/events/{event.id}", json={"capacity": 2}, headers=coach.headers)
+
+    assert await list_positions(api, waiting_clients, event) == [None, 1]
+    assert waiting_clients[0].membership.id in await list_booked_membership_ids(factory)

@@ -29,6 +29,7 @@ from rondo.models.waitlist import WaitlistEntry
 from rondo.schemas.base import Page
 from rondo.schemas.events import EventResponse
 from rondo.services.access import Caller, StudioAccess
+from rondo.services.bookings.json_page import select_json_page
 from rondo.services.dates import SCHEDULE_WINDOW_DAYS, get_day_start, get_local_date
 
 MAX_RANGE = timedelta(days=93)
@@ -103,12 +104,14 @@ SELECT_EVENTS: Select[*tuple[Any, ...]] = (
     .order_by(Event.start_at, Event.id)
 )
 SELECT_EVENT = SELECT_EVENTS.where(Event.id == bindparam("event_id"))
-SELECT_SCHEDULE = SELECT_EVENTS.where(
-    Event.studio_id == bindparam("studio_id"),
-    Event.start_at >= bindparam("range_start"),
-    Event.start_at < bindparam("range_end"),
-    or_(CATEGORY_ID.is_(None), Event.category_id == CATEGORY_ID),
-    or_(MEMBERSHIP_ID.is_(None), Event.status == EventStatus.SCHEDULED),
+SELECT_SCHEDULE = select_json_page(
+    SELECT_EVENTS.where(
+        Event.studio_id == bindparam("studio_id"),
+        Event.start_at >= bindparam("range_start"),
+        Event.start_at < bindparam("range_end"),
+        or_(CATEGORY_ID.is_(None), Event.category_id == CATEGORY_ID),
+        or_(MEMBERSHIP_ID.is_(None), Event.status == EventStatus.SCHEDULED),
+    )
 )
 
 
@@ -129,14 +132,14 @@ def resolve_range(
     return range_start, range_end
 
 
-async def list_schedule(
+async def fetch_schedule_json(
     context: Context,
     studio: StudioAccess,
     first: datetime | date | None,
     last: datetime | date | None,
     category_id: UUID | None,
-) -> Page[EventResponse]:
-    """Defaults to the 14 days from today. Only the coach sees cancelled events."""
+) -> str:
+    """Returns a `Page[EventResponse]`. Only the coach sees cancelled events."""
     today = get_local_date(context.adapters.clock.get_now(), studio.timezone)
     range_start, range_end = resolve_range(first or today, last, studio.timezone)
     parameters = {
@@ -147,10 +150,7 @@ async def list_schedule(
         "range_end": range_end,
     }
     async with context.autocommit_engine.connect() as connection:
-        result = await connection.execute(SELECT_SCHEDULE, parameters)
-    field_names = tuple(result.keys())
-    items = [dict(zip(field_names, row, strict=True)) for row in result.all()]
-    return Page[EventResponse].model_validate({"items": items, "next_cursor": None})
+        return (await connection.execute(SELECT_SCHEDULE, parameters)).scalar_one()
 
 
 async def get_event_access(
