@@ -14,6 +14,7 @@ export function usePagedList<Item>(url: string, params?: PagedListArg['params'])
     error: query.error,
     isFetching: query.isFetching,
     refetch: query.refetch,
+    hasMore: query.hasNextPage,
     isLoadingMore: query.isFetchingNextPage,
     loadMore: () => {
       if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();

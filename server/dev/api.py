@@ -3,14 +3,25 @@
 import argparse
 import asyncio
 import os
+import sys
 
 import httpx
 import structlog
 import uvicorn
+from asyncpg import PostgresError
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
+from redis import RedisError
+from redis.asyncio import Redis
+from sqlalchemy import make_url
+from sqlalchemy.exc import DBAPIError
 
-from dev.databases import create_temporary_database_url, drop_database, prepare_database
+from dev.databases import (
+    create_temporary_database_url,
+    drop_database,
+    execute_maintenance_sql,
+    prepare_database,
+)
 from dev.environment import (
     create_dev_settings,
     create_stand_ins,
@@ -47,6 +58,21 @@ async def seed_database(database_url: str) -> None:
     await context.close()
 
 
+async def check_services(database_url: str) -> None:
+    """Exits with one line when PostgreSQL or Redis is unusable."""
+    redis_url = create_dev_settings(database_url).redis_url
+    try:
+        await execute_maintenance_sql(database_url, "SELECT 1")
+    except (OSError, PostgresError, DBAPIError) as error:
+        reason = str(error).splitlines()[0]
+        sys.exit(f"Start PostgreSQL or set DATABASE_URL. {make_url(database_url)} failed: {reason}")
+    try:
+        async with Redis.from_url(redis_url) as redis:
+            await redis.ping()
+    except RedisError as error:
+        sys.exit(f"Start Redis or set REDIS_URL. {error}")
+
+
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("--reset", action="store_true", help="drop the database first")
@@ -55,6 +81,7 @@ def main() -> None:
     arguments = parser.parse_args()
     structlog.configure(wrapper_class=structlog.make_filtering_bound_logger("warning"))
     database_url = create_temporary_database_url() if arguments.temporary else get_database_url()
+    asyncio.run(check_services(database_url))
     if arguments.reset:
         asyncio.run(drop_database(database_url))
     try:

@@ -1,5 +1,5 @@
-import { execFileSync } from 'node:child_process';
-import { chromium, type Browser } from 'playwright-core';
+import type { Browser } from 'playwright-core';
+import { launchChromium } from '@/dev/scripts/launchChromium';
 import { startApiServer } from '../support/apiServer';
 import { findFreePort, startServerProcess } from '../support/processes';
 
@@ -18,12 +18,6 @@ async function startWebServer() {
     env: { ...process.env, CI: '1', EXPO_OFFLINE: '1' },
   });
   return { url, stop };
-}
-
-function launchChromium(): Promise<Browser> {
-  const executablePath =
-    process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
-  return chromium.launch({ executablePath });
 }
 
 /** Starts the dev API, the browser preview and Chromium. */

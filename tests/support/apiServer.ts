@@ -27,6 +27,7 @@ export function createApiClient(apiUrl: string, token?: string) {
     return text ? JSON.parse(text) : undefined;
   }
   return {
+    baseUrl: apiUrl,
     get: (path: string) => sendRequest('GET', path),
     post: (path: string, body: unknown = {}) => sendRequest('POST', path, body),
     put: (path: string, body: unknown = {}) => sendRequest('PUT', path, body),

@@ -224,6 +224,7 @@ async def seed_empty_database(
     async with context.begin_transaction() as transaction:
         if await transaction.session.scalar(select(exists().select_from(User))):
             return
+    print("Seeding Studio Alma. This happens once and takes about half a minute.")
     now = datetime.now(UTC)
     clock.set_now(now - timedelta(weeks=HISTORY_WEEKS))
     coach = await sign_up(
