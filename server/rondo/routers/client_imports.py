@@ -3,6 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, UploadFile, status
 
+from rondo.routers.body_limits import MULTIPART_OVERHEAD_BYTES
 from rondo.routers.dependencies import ContextDep, OwnedStudioDep
 from rondo.schemas.client_imports import (
     ApplyImportRequest,
@@ -18,7 +19,6 @@ from rondo.services.clients.imports.tables import MAX_FILE_BYTES
 
 router = APIRouter(tags=["clientImports"])
 
-MULTIPART_OVERHEAD_BYTES = 16 * 1024
 UPLOADS_PER_HOUR = 30
 
 

@@ -65,6 +65,8 @@ class ImportOptionsRequest(Schema):
     date_order: DateOrder | None = None
     # For credits without an expiry date.
     default_validity_days: int = Field(default=365, ge=1, le=MAX_VALIDITY_DAYS)
+    # The file may already count the credits that a client bought in Rondo, as its exports do.
+    add_to_existing_credits: bool = False
 
 
 class ApplyImportRequest(ImportOptionsRequest):
@@ -99,7 +101,7 @@ class ImportCounts(Schema):
     existing_client_count: int
     balance_count: int
     credit_count: int
-    # Balances of clients whose credits an earlier import already brought in.
+    # Balances that an earlier import brought in, or that `add_to_existing_credits` holds back.
     skipped_balance_count: int
     invalid_row_count: int
     invitation_count: int
@@ -108,6 +110,9 @@ class ImportCounts(Schema):
 class ImportPreviewResponse(ImportCounts):
     expired_balance_count: int
     default_validity_count: int
+    default_validity_days: int
+    # The number of clients whom `add_to_existing_credits` concerns.
+    credit_holder_count: int
     # The first rows of each kind. The counts cover the whole file.
     rows: list[PreviewRowResponse]
     errors: list[RowErrorResponse]

@@ -1,5 +1,6 @@
 import asyncio
 from datetime import date
+from operator import itemgetter
 
 import pytest
 from sqlalchemy import event
@@ -8,6 +9,7 @@ from dev.jobs import run_due_jobs
 from rondo.models.client_records import ClientImport
 from rondo.models.entitlements import Entitlement
 from rondo.models.notifications import QueuedEmail
+from rondo.models.users import Locale
 from rondo.services.clients.imports import writes
 from tests.support.clients import (
     SAMPLES_DIRECTORY,
@@ -29,6 +31,11 @@ INVALID_ROW = ["Hugo Simon", "hugo@", "", "3", ""]
 
 async def list_balances(api, coach):
     return [(item["name"], item["creditsLeft"]) for item in await list_clients(api, coach)]
+
+
+async def list_contacts_and_balances(api, coach):
+    get_fields = itemgetter("name", "email", "phone", "creditsLeft")
+    return [get_fields(item) for item in await list_clients(api, coach)]
 
 
 async def test_import_creates_clients_with_their_balances(api, coach):
@@ -106,6 +113,32 @@ async def test_joined_account_receives_the_balance_only_when_verified(
     await import_file(api, coach, build_csv([ANAIS]))
 
     assert (await get_client(api, coach, client.user.id))["creditsLeft"] == expected_credits
+
+
+@pytest.mark.parametrize(("add_to_existing", "expected_credits"), [(False, 5), (True, 13)])
+async def test_client_who_holds_credits_receives_more_only_on_request(
+    api, factory, coach, add_to_existing, expected_credits
+):
+    client = await factory.create_client(coach.studio, email=ANAIS[1])
+    await factory.create_entitlement(client, credits_total=5)
+
+    await import_file(api, coach, build_csv([ANAIS]), addToExistingCredits=add_to_existing)
+
+    assert (await get_client(api, coach, client.user.id))["creditsLeft"] == expected_credits
+
+
+@pytest.mark.parametrize("locale", Locale)
+async def test_exported_clients_import_into_another_studio(api, factory, coach, locale):
+    await import_file(api, coach, SAMPLE)
+    await api.patch("/me", json={"locale": locale}, headers=coach.headers)
+    export = await api.get("/exports/clients", headers=coach.headers)
+    other_coach = await factory.create_coach()
+
+    await import_file(api, other_coach, export.content)
+
+    assert await list_contacts_and_balances(api, other_coach) == (
+        await list_contacts_and_balances(api, coach)
+    )
 
 
 async def test_two_rows_of_one_client_give_two_balances(api, coach):

@@ -25,6 +25,8 @@ class ExistingClient:
     locale: Locale
     import_key: str | None
     has_imported_balance: bool
+    # True once the client has had a pack or any other balance outside a subscription.
+    has_balance: bool
 
 
 @dataclass(frozen=True, slots=True)
@@ -33,6 +35,7 @@ class PlannedClient:
     # One row per balance. The first one holds the contact details.
     rows: list[ImportRow]
     existing: ExistingClient | None
+    add_to_existing_credits: bool
 
     @property
     def balances(self) -> list[ImportRow]:
@@ -41,7 +44,16 @@ class PlannedClient:
     @property
     def receives_balances(self) -> bool:
         """Credits are imported once per client, even if the file's figures have changed since."""
-        return self.existing is None or not self.existing.has_imported_balance
+        if self.existing is not None and self.existing.has_imported_balance:
+            return False
+        return self.add_to_existing_credits or not self.is_credit_holder
+
+    @property
+    def is_credit_holder(self) -> bool:
+        """True when both the file and Rondo have credits, and no import relates the two."""
+        if self.existing is None or not self.balances:
+            return False
+        return self.existing.has_balance and not self.existing.has_imported_balance
 
     @property
     def new_balances(self) -> list[ImportRow]:
@@ -132,7 +144,11 @@ def group_rows(
 
 
 def build_plan(
-    rows: list[ImportRow], invalid_rows: list[InvalidRow], existing_clients: list[ExistingClient]
+    rows: list[ImportRow],
+    invalid_rows: list[InvalidRow],
+    existing_clients: list[ExistingClient],
+    *,
+    add_to_existing_credits: bool = False,
 ) -> ImportPlan:
     groups, errors = group_rows(rows, invalid_rows)
     errors += [row.error for row in invalid_rows]
@@ -152,5 +168,5 @@ def build_plan(
             continue
         if existing is not None:
             matched_clients.add(existing)
-        clients.append(PlannedClient(key, client_rows, existing))
+        clients.append(PlannedClient(key, client_rows, existing, add_to_existing_credits))
     return ImportPlan(clients, sorted(errors, key=lambda error: error.row_number))

@@ -8,6 +8,7 @@ from sqlalchemy import exists, or_, select
 from rondo.context import Context, Transaction
 from rondo.models.client_actions import ClientAction, ClientActionKind
 from rondo.models.client_records import ClientRecord
+from rondo.models.entitlements import Entitlement
 from rondo.models.studios import Membership
 from rondo.models.users import User
 from rondo.schemas.client_imports import (
@@ -36,7 +37,9 @@ async def parse_upload(
     return await asyncio.to_thread(parse_rows, [TableRow(*row) for row in upload.rows], options)
 
 
-async def plan_import(transaction: Transaction, studio_id: UUID, rows: ParsedRows) -> ImportPlan:
+async def plan_import(
+    transaction: Transaction, studio_id: UUID, rows: ParsedRows, options: ImportOptionsRequest
+) -> ImportPlan:
     result = await transaction.session.execute(
         select(
             Membership.id,
@@ -50,6 +53,9 @@ async def plan_import(transaction: Transaction, studio_id: UUID, rows: ParsedRow
                 ClientAction.membership_id == Membership.id,
                 ClientAction.kind == ClientActionKind.CREDITS_IMPORTED,
             ),
+            exists().where(
+                Entitlement.membership_id == Membership.id, Entitlement.subscription_id.is_(None)
+            ),
         )
         .join_from(Membership, User, User.id == Membership.client_id)
         .outerjoin(ClientRecord, ClientRecord.membership_id == Membership.id)
@@ -58,7 +64,9 @@ async def plan_import(transaction: Transaction, studio_id: UUID, rows: ParsedRow
         .where(or_(User.password_hash.is_(None), User.email_verified_at.is_not(None)))
     )
     existing_clients = [ExistingClient(*row) for row in result]
-    return await asyncio.to_thread(build_plan, *rows, existing_clients)
+    return await asyncio.to_thread(
+        build_plan, *rows, existing_clients, add_to_existing_credits=options.add_to_existing_credits
+    )
 
 
 def get_default_expiry(today: date, options: ImportOptionsRequest) -> date:
@@ -70,7 +78,7 @@ async def preview_import(
 ) -> ImportPreviewResponse:
     parsed_rows = await parse_upload(context, studio.studio_id, import_id, options)
     async with context.begin_transaction() as transaction:
-        plan = await plan_import(transaction, studio.studio_id, parsed_rows)
+        plan = await plan_import(transaction, studio.studio_id, parsed_rows, options)
     today = get_local_date(transaction.now, studio.timezone)
     default_expiry = get_default_expiry(today, options)
     expiries = [row.expiry for client in plan.clients for row in client.new_balances]
@@ -92,6 +100,8 @@ async def preview_import(
         **plan.count_changes().model_dump(),
         expired_balance_count=sum(expiry is not None and expiry < today for expiry in expiries),
         default_validity_count=expiries.count(None),
+        default_validity_days=options.default_validity_days,
+        credit_holder_count=sum(client.is_credit_holder for client in plan.clients),
         rows=list(islice(preview_rows, PREVIEW_ROW_COUNT)),
         errors=plan.errors[:PREVIEW_ERROR_COUNT],
     )

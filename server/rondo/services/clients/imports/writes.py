@@ -59,7 +59,7 @@ async def apply_import(
         upload = await get_upload(transaction, access.studio_id, import_id)
         if upload.result is not None:
             return ImportCounts.model_validate(upload.result)
-        plan = await plan_import(transaction, access.studio_id, parsed_rows)
+        plan = await plan_import(transaction, access.studio_id, parsed_rows, request)
         if plan.errors and not request.skip_invalid_rows:
             message = f"{len(plan.errors)} rows are invalid and skipInvalidRows is false"
             raise ConflictError("import_has_invalid_rows", message)

@@ -1,0 +1,37 @@
+import { router } from 'expo-router';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { WriteButton } from '@/components/form/WriteButton';
+import { Sheet } from '@/components/ui/Sheet';
+import { useFormSubmit } from '@/hooks/useFormSubmit';
+import { useToast } from '@/hooks/useToast';
+import { useUpdateClientMutation, type ClientResponse } from '@/services/api/generated';
+import { ClientFields, toDetailsRequest, type ClientValues } from './ClientFields';
+
+type Props = { client: ClientResponse; isOpen: boolean; onClose: () => void };
+
+/** The form lives outside the sheet, so closing the sheet keeps what was typed. */
+export function EditClientSheet({ client, isOpen, onClose }: Props) {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const [updateClient] = useUpdateClientMutation();
+  const form = useForm<ClientValues>({
+    values: { name: client.name, email: client.email ?? '', phone: client.phone },
+  });
+  const [submit, isSubmitting] = useFormSubmit(form, async (values) => {
+    const { id, name } = await updateClient({
+      clientId: client.id,
+      clientDetailsRequest: toDetailsRequest(values),
+    }).unwrap();
+    onClose();
+    showToast(id === client.id ? t('clients.form.saved') : t('clients.form.merged', { name }));
+    if (id !== client.id) router.setParams({ clientId: id });
+  });
+
+  return (
+    <Sheet title={t('clients.form.editTitle')} isOpen={isOpen} onClose={onClose}>
+      <ClientFields form={form} emailHint={t('clients.form.mergeHint')} onSubmit={submit} />
+      <WriteButton label={t('common.actions.save')} onPress={submit} isBusy={isSubmitting} />
+    </Sheet>
+  );
+}
