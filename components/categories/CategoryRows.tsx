@@ -67,7 +67,9 @@ export function SortableCategoryRows({
         <ListRow
           key={category.id}
           title={category.name}
-          leading={<CategoryTile category={category} />}
+          leading={
+            <View className="h-8 w-1.5 rounded-full" style={{ backgroundColor: category.color }} />
+          }
           control={
             <View className="flex-row gap-1.5">
               <IconButton

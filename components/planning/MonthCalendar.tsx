@@ -20,6 +20,8 @@ import {
   type DayFigures,
 } from '@/utils/planning';
 
+const MAX_DOT_COUNT = 4;
+
 type Props = {
   selectedDay: string;
   closures: ClosureResponse[] | undefined;
@@ -71,13 +73,13 @@ export function MonthCalendar({ selectedDay, closures, onSelectDay }: Props) {
         ))}
       </View>
       {/* Room for six weeks keeps the arrows still from month to month. */}
-      <View className="min-h-[356px] gap-1">
+      <View className="min-h-[332px] gap-1">
         <QueryState
           isInline
           query={query}
           skeleton={
             <Skeleton>
-              <SkeletonBlock className="h-[296px]" />
+              <SkeletonBlock className="h-[276px]" />
             </Skeleton>
           }
         >
@@ -132,7 +134,7 @@ function MonthDay({ day, figures, isSelected, isClosed, onPress }: MonthDayProps
       aria-selected={isSelected}
       hitSlop={2}
       onPress={() => onPress()}
-      className={`min-h-[56px] items-center rounded-xl border-2 px-1 pb-1 active:opacity-70 ${background} ${isSelected ? 'border-text' : 'border-surface'}`}
+      className={`min-h-[52px] items-center rounded-xl border-2 px-1 pb-1 active:opacity-70 ${background} ${isSelected ? 'border-text' : 'border-surface'}`}
     >
       <AppText
         variant="label"
@@ -143,15 +145,12 @@ function MonthDay({ day, figures, isSelected, isClosed, onPress }: MonthDayProps
         {Number(day.slice(8))}
       </AppText>
       {figures ? (
-        <View className="self-stretch">
-          <AppText
-            variant="caption"
-            color="brandText"
-            maxFontSizeMultiplier={1.2}
-            className="text-center"
-          >
-            {figures.classCount}
-          </AppText>
+        <View className="gap-1.5 self-stretch pt-1">
+          <View className="flex-row justify-center gap-0.5">
+            {Array.from({ length: Math.min(figures.classCount, MAX_DOT_COUNT) }, (_, index) => (
+              <View key={index} className="h-1 w-1 rounded-full bg-text" />
+            ))}
+          </View>
           <ProgressBar ratio={figures.bookedCount / figures.capacity} />
         </View>
       ) : (

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { RecordSaleSheet } from '@/components/backOffice/RecordSaleSheet';
 import { EntitlementChoices } from '@/components/booking/EntitlementChoices';
 import { WriteButton } from '@/components/form/WriteButton';
 import { ChoiceCard } from '@/components/ui/ChoiceCard';
@@ -46,6 +47,7 @@ function PaymentChoice({ client, event, isWalkIn, onClose }: Props) {
   const [createBooking] = useCreateBookingMutation();
   const [createWalkIn] = useCreateWalkInMutation();
   const [chosenId, setChosenId] = useState<string | null>(null);
+  const [isSaleOpen, setIsSaleOpen] = useState(false);
   const selectedId = chosenId ?? query.currentData?.defaultEntitlementId ?? null;
 
   async function bookClient() {
@@ -70,7 +72,15 @@ function PaymentChoice({ client, event, isWalkIn, onClose }: Props) {
       {({ entitlements, unusableReason }) => (
         <>
           {unusableReason ? (
-            <Notice tone="warning" message={t(`planning.book.reasons.${unusableReason}`)} />
+            <Notice tone="warning" message={t(`planning.book.reasons.${unusableReason}`)}>
+              <WriteButton
+                variant="secondary"
+                size="small"
+                label={t('backOffice.sale.title')}
+                onPress={() => setIsSaleOpen(true)}
+                className="mt-1 self-start"
+              />
+            </Notice>
           ) : (
             <EntitlementChoices
               entitlements={entitlements}
@@ -90,6 +100,11 @@ function PaymentChoice({ client, event, isWalkIn, onClose }: Props) {
             hint={selectedId === null ? t('planning.book.choosePayment') : undefined}
             onPress={bookClient}
             className="mt-2"
+          />
+          <RecordSaleSheet
+            clientId={client.id}
+            isOpen={isSaleOpen}
+            onClose={() => setIsSaleOpen(false)}
           />
         </>
       )}

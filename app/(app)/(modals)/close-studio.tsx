@@ -63,7 +63,7 @@ export default function CloseStudioScreen() {
       footer={<WriteButton label={t('planning.closure.submit')} onPress={submit} />}
     >
       <FormBody>
-        <View className="flex-row gap-3">
+        <View className="flex-row flex-wrap gap-3">
           <DateTimeField
             mode="date"
             label={t('planning.closure.firstDay')}
@@ -72,7 +72,7 @@ export default function CloseStudioScreen() {
             onChange={(firstDay) =>
               setDays({ firstDay, lastDay: days.lastDay > firstDay ? days.lastDay : firstDay })
             }
-            className="flex-1"
+            className="grow basis-[150px]"
           />
           <DateTimeField
             mode="date"
@@ -80,7 +80,7 @@ export default function CloseStudioScreen() {
             value={days.lastDay}
             minimumDay={days.firstDay}
             onChange={(lastDay) => setDays({ ...days, lastDay })}
-            className="flex-1"
+            className="grow basis-[150px]"
           />
         </View>
         <FormTextField
