@@ -46,7 +46,8 @@ def test_no_message_key_is_defined_in_two_files(locale):
     assert [key for key, count in key_counts.items() if count > 1] == []
 
 
-def test_every_message_has_a_title_and_a_body():
+def test_title_and_body_come_together():
+    """A table of labels has neither."""
     catalog = load_catalog(Locale.EN)
 
-    assert [key for key, parts in catalog.items() if not {"title", "body"} <= parts.keys()] == []
+    assert [key for key, parts in catalog.items() if ("title" in parts) != ("body" in parts)] == []
