@@ -7,17 +7,22 @@ import {
 } from 'react-hook-form';
 import { TextField, type TextFieldProps } from '@/components/ui/TextField';
 
-type Props<Values extends FieldValues> = Omit<TextFieldProps, 'error'> & {
+type Props<Values extends FieldValues, Name extends Path<Values>> = Omit<
+  TextFieldProps,
+  'error'
+> & {
   form: UseFormReturn<Values>;
-  name: Path<Values>;
-  rules?: UseControllerProps<Values>['rules'];
+  name: Name;
+  rules?: UseControllerProps<Values, Name>['rules'];
   /** The field that the keyboard's next key focuses. */
   nextField?: Path<Values>;
   /** Rewrites the text as it is typed, such as grouping digits. */
   formatText?: (text: string) => string;
 };
 
-export function FormTextField<Values extends FieldValues>(props: Props<Values>) {
+export function FormTextField<Values extends FieldValues, Name extends Path<Values>>(
+  props: Props<Values, Name>,
+) {
   const { form, name, rules, nextField, formatText, ...textField } = props;
   const { field, fieldState } = useController({ control: form.control, name, rules });
   const { ref, value, onChange, onBlur } = field;
