@@ -7,6 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { QueryState } from '@/components/ui/QueryState';
 import { SelectField } from '@/components/ui/SelectField';
 import { SkeletonBlock } from '@/components/ui/Skeleton';
+import { textStyles } from '@/constants/theme';
 import { useAccount } from '@/hooks/useAccount';
 import { useFieldRules } from '@/hooks/useFieldRules';
 import { useListSepaCountriesQuery } from '@/services/api/generated';
@@ -65,6 +66,8 @@ export function IbanField({ hint, maskedIban, nextField }: IbanFieldProps) {
       placeholder={maskedIban}
       nextField={nextField}
       formatText={groupIban}
+      // A French IBAN does not fit at the usual size.
+      style={{ fontSize: textStyles.body.fontSize }}
       rules={{ validate: validateIban, onChange: suggestCountry }}
       trailing={findIbanError(iban) === null && <Icon name="check-circle" color="success" />}
     />

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { WriteButton } from '@/components/form/WriteButton';
 import { Screen } from '@/components/layout/Screen';
+import { AppText } from '@/components/ui/AppText';
 import { HeaderTitle, ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useBatchActions, type BatchActions } from '@/hooks/sepa/useBatchActions';
 import { useSepaTexts } from '@/hooks/sepa/useSepaTexts';
@@ -20,13 +21,13 @@ export function BatchScreen({ batch }: { batch: BatchResponse }) {
   const header = (
     <ScreenHeader title={t('sepa.batch.title')}>
       <View>
-        <HeaderTitle
-          title={formatMoney(batch.totalCents)}
-          subtitle={describeCollection(batch.debitCount, batch.collectionDate)}
-        />
-        <View className="absolute right-0 top-1">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+          <HeaderTitle title={formatMoney(batch.totalCents)} />
           <BatchBadge batch={batch} />
         </View>
+        <AppText variant="label" color="headerMuted">
+          {describeCollection(batch.debitCount, batch.collectionDate)}
+        </AppText>
       </View>
     </ScreenHeader>
   );

@@ -8,11 +8,10 @@ type Props = {
   debit: DebitResponse;
   /** Why the bank returned the debit. */
   reason?: string;
-  note?: string;
   onPress?: () => void;
 };
 
-export function DebitRow({ debit, reason, note, onPress }: Props) {
+export function DebitRow({ debit, reason, onPress }: Props) {
   const { formatMoney } = useFormatters();
   return (
     <ListRow
@@ -26,7 +25,6 @@ export function DebitRow({ debit, reason, note, onPress }: Props) {
               {`\n${reason}`}
             </AppText>
           )}
-          {note && `\n${note}`}
         </>
       }
       trailing={<AppText variant="label">{formatMoney(debit.amountCents)}</AppText>}

@@ -10,7 +10,8 @@ import type { MandateOfferResponse } from '@/services/api/generated';
 import { AddressFields, BicField, IbanField, type BankValues } from './BankFields';
 import { MandateTermsCard } from './MandateTermsCard';
 
-export type MandateValues = BankValues & { holderName: string; mandateAccepted: boolean };
+type TextValues = BankValues & { holderName: string };
+export type MandateValues = TextValues & { mandateAccepted: boolean };
 
 type Props = { offer: MandateOfferResponse; isOutsideEea: boolean };
 
@@ -20,7 +21,7 @@ export function MandateFields({ offer, isOutsideEea }: Props) {
   return (
     <>
       <FormTextField
-        form={useFormContext<MandateValues>()}
+        form={useFormContext<TextValues>()}
         name="holderName"
         label={t('sepa.fields.holderName')}
         rules={rules.text(70)}

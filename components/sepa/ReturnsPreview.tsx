@@ -83,15 +83,22 @@ function PreviewSummary({ fileName, preview }: Props) {
   );
 }
 
+function RowNote({ text }: { text: string }) {
+  return (
+    <View className="mx-4 mb-3 rounded-field bg-background px-3 py-2">
+      <AppText variant="caption">{text}</AppText>
+    </View>
+  );
+}
+
 function MatchRow({ entry: { debit, reason } }: { entry: MatchedReturn }) {
   const { t } = useTranslation();
   const { describeReason } = useSepaTexts();
   return (
-    <DebitRow
-      debit={debit}
-      reason={describeReason(reason.code)}
-      note={t(`sepa.actions.${reason.action}`)}
-    />
+    <>
+      <DebitRow debit={debit} reason={describeReason(reason.code)} />
+      <RowNote text={t(`sepa.actions.${reason.action}`)} />
+    </>
   );
 }
 
@@ -118,23 +125,19 @@ function UnmatchedRow({ entry }: { entry: UnmatchedReturn }) {
     entry.reference,
   ].filter(Boolean);
   return (
-    <ListRow
-      icon="help-circle"
-      tone="warning"
-      title={entry.debtorName ?? t('sepa.import.unnamedEntry')}
-      subtitle={
-        <>
-          {details.length > 0 && `${details.join(' · ')}\n`}
-          <AppText variant="caption" weight="semibold" color="warning">
-            {t(`sepa.causes.${entry.cause}`)}
-          </AppText>
-        </>
-      }
-      trailing={
-        entry.amountCents !== null && (
-          <AppText variant="label">{formatMoney(entry.amountCents)}</AppText>
-        )
-      }
-    />
+    <>
+      <ListRow
+        icon="help-circle"
+        tone="warning"
+        title={entry.debtorName ?? t('sepa.import.unnamedEntry')}
+        subtitle={details.join(' · ')}
+        trailing={
+          entry.amountCents !== null && (
+            <AppText variant="label">{formatMoney(entry.amountCents)}</AppText>
+          )
+        }
+      />
+      <RowNote text={t(`sepa.causes.${entry.cause}`)} />
+    </>
   );
 }

@@ -14,7 +14,7 @@ export function useSepaTexts() {
 
   return {
     describeCollection(count: number, collectionDate: string) {
-      const date = formatDate(collectionDate);
+      const date = formatDate(collectionDate, 'short');
       return `${t('sepa.debitCount', { count })} · ${t('sepa.ready.collection', { date })}`;
     },
 

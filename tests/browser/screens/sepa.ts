@@ -98,7 +98,7 @@ export const screenCases: ScreenCase[] = [
     name: 'add-bank-account-invalid',
     account: 'client',
     path: '/add-bank-account',
-    prepare: (page) => typeIban(page, 'DE89370400440532013001'),
+    prepare: (page) => typeIban(page, 'FR1420041010050500013M02607'),
   },
   {
     name: 'add-bank-account-swiss',
