@@ -68,7 +68,10 @@ async function waitUntilSettled(page: Page, variant: Variant) {
   await page.locator('#root [role=button]').first().waitFor({ state: 'attached' });
   if (variant !== 'loading') {
     await page.waitForLoadState('networkidle');
-    await page.getByRole('progressbar').first().waitFor({ state: 'hidden' });
+    await page
+      .locator('[role=progressbar]:not([aria-valuenow])')
+      .first()
+      .waitFor({ state: 'hidden' });
   }
   // Sheets and lists measure themselves over a few frames, and emit no event when they are done.
   await page.waitForTimeout(600);
