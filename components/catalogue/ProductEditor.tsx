@@ -12,6 +12,7 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { StepProgress } from '@/components/ui/StepProgress';
 import { useStudio } from '@/hooks/useAccount';
 import { useDiscardPrompt } from '@/hooks/useDiscardPrompt';
+import { useFormatters } from '@/hooks/useFormatters';
 import { useToast } from '@/hooks/useToast';
 import { useWriteAction } from '@/hooks/useWriteAction';
 import {
@@ -40,13 +41,14 @@ const STEPS = ['type', 'terms', 'rules'] as const;
 /** Without `product`, creates one. */
 export function ProductEditor({ product }: { product?: ProductResponse }) {
   const { t } = useTranslation();
+  const { formatAmount } = useFormatters();
   const showToast = useToast();
   const categories = useListCategoriesQuery({ studioId: useStudio().id }).currentData?.items ?? [];
   const [createProduct] = useCreateProductMutation();
   const [updateProduct] = useUpdateProductMutation();
   const [stepIndex, setStepIndex] = useState(0);
   const form = useForm<ProductFields>({
-    values: product ? toProductFields(product) : NEW_PRODUCT_FIELDS,
+    values: product ? toProductFields(product, formatAmount) : NEW_PRODUCT_FIELDS,
     resetOptions: { keepDirtyValues: true },
     mode: 'onTouched',
   });
@@ -118,9 +120,6 @@ export function ProductEditor({ product }: { product?: ProductResponse }) {
         )}
         {step === 'terms' && <TermsStep form={form} fields={fields} categories={categories} />}
         {step === 'rules' && <RulesStep form={form} fields={fields} offer={offer} />}
-        {step !== 'type' && product?.hasPurchases && (
-          <Notice message={t('shop.editor.newBuyersOnly')} />
-        )}
         {hasPreview && (
           <>
             <AppText variant="caption" weight="semibold" color="textMuted" className="-mb-2">
@@ -129,6 +128,9 @@ export function ProductEditor({ product }: { product?: ProductResponse }) {
             <ProductCard product={offer} />
             {step === 'rules' && <ProductTerms product={offer} />}
           </>
+        )}
+        {step !== 'type' && product?.hasPurchases && (
+          <Notice message={t('shop.editor.newBuyersOnly')} />
         )}
       </FormBody>
     </Screen>

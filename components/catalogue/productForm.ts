@@ -49,13 +49,16 @@ export const NEW_PRODUCT_FIELDS: ProductFields = {
   oncePerClient: null,
 };
 
-export function toProductFields(product: ProductResponse): ProductFields {
+export function toProductFields(
+  product: ProductResponse,
+  formatAmount: (cents: number) => string,
+): ProductFields {
   const isLimitDecided = product.oncePerClient || product.priceCents === 0;
   return {
     type: product.type,
     name: product.name,
     description: product.description,
-    price: (product.priceCents / 100).toFixed(2),
+    price: formatAmount(product.priceCents),
     credits: String(product.credits ?? NEW_PRODUCT_FIELDS.credits),
     validityDays: String(product.validityDays ?? NEW_PRODUCT_FIELDS.validityDays),
     billingPeriod: product.billingPeriod ?? NEW_PRODUCT_FIELDS.billingPeriod,

@@ -37,7 +37,10 @@ export function PayOwedButton({ purchase }: { purchase: PurchaseResponse }) {
     <>
       <WriteButton
         label={t('shop.purchase.payNow')}
-        hint={t('shop.purchase.payNowHint')}
+        hint={t(
+          purchase.isOutcomeUnknown ? 'shop.errors.payment_pending' : 'shop.purchase.payNowHint',
+        )}
+        isDisabled={purchase.isOutcomeUnknown}
         onPress={() => setIsOpen(true)}
       />
       <Sheet

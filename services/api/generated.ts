@@ -376,11 +376,29 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.clientDetailsRequest,
       }),
     }),
+    removeClient: build.mutation<RemoveClientApiResponse, RemoveClientApiArg>({
+      query: (queryArg) => ({
+        url: `/clients/${encodeURIComponent(String(queryArg.clientId))}`,
+        method: "DELETE",
+      }),
+    }),
     inviteClient: build.mutation<InviteClientApiResponse, InviteClientApiArg>({
       query: (queryArg) => ({
         url: `/clients/${encodeURIComponent(String(queryArg.clientId))}/invite`,
         method: "POST",
       }),
+    }),
+    countUninvitedClients: build.query<
+      CountUninvitedClientsApiResponse,
+      CountUninvitedClientsApiArg
+    >({
+      query: () => ({ url: `/client-invitations/pending` }),
+    }),
+    inviteUninvitedClients: build.mutation<
+      InviteUninvitedClientsApiResponse,
+      InviteUninvitedClientsApiArg
+    >({
+      query: () => ({ url: `/client-invitations/send`, method: "POST" }),
     }),
     listClosures: build.query<ListClosuresApiResponse, ListClosuresApiArg>({
       query: (queryArg) => ({
@@ -1502,11 +1520,21 @@ export type UpdateClientApiArg = {
   clientId: string;
   clientDetailsRequest: ClientDetailsRequest;
 };
+export type RemoveClientApiResponse = unknown;
+export type RemoveClientApiArg = {
+  clientId: string;
+};
 export type InviteClientApiResponse =
   /** status 200 Successful Response */ ClientResponse;
 export type InviteClientApiArg = {
   clientId: string;
 };
+export type CountUninvitedClientsApiResponse =
+  /** status 200 Successful Response */ InvitationCountResponse;
+export type CountUninvitedClientsApiArg = void;
+export type InviteUninvitedClientsApiResponse =
+  /** status 200 Successful Response */ InvitationCountResponse;
+export type InviteUninvitedClientsApiArg = void;
 export type ListClosuresApiResponse =
   /** status 200 Successful Response */ PageClosureResponse;
 export type ListClosuresApiArg = {
@@ -2460,6 +2488,9 @@ export type ClientDetailsRequest = {
   email?: string | null;
   phone?: string;
 };
+export type InvitationCountResponse = {
+  clientCount: number;
+};
 export type ClosureResponse = {
   id: string;
   firstDay: string;
@@ -3377,7 +3408,10 @@ export const {
   useAddClientMutation,
   useGetClientQuery,
   useUpdateClientMutation,
+  useRemoveClientMutation,
   useInviteClientMutation,
+  useCountUninvitedClientsQuery,
+  useInviteUninvitedClientsMutation,
   useListClosuresQuery,
   useCreateClosureMutation,
   usePreviewClosureQuery,

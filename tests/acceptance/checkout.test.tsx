@@ -59,8 +59,8 @@ test('acceptance check 3: a pack bought with a test card is paid and has 0/5 cre
   await press('Done');
   await press(/Purchase history/);
 
-  await press(/^5-class pack.*Paid/);
-
+  expect(await screen.findByRole('button', { name: 'Paid' })).toHaveTextContent(/5-class pack/);
+  await press('Paid');
   expect(await screen.findByText(/0\/5 credits used/)).toBeOnTheScreen();
 });
 

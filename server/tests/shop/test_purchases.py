@@ -1,3 +1,5 @@
+import asyncio
+
 import pytest
 
 from dev.fake_card_processor import Outcome
@@ -63,6 +65,18 @@ async def test_unpublished_product_cannot_be_bought(api, factory, client, status
     response = await buy_product(api, client, product, await factory.create_card(client))
 
     assert response.json()["code"] == "product_unavailable"
+
+
+async def test_purchase_racing_a_deletion_lets_exactly_one_succeed(api, factory, coach, client):
+    product = await factory.create_product(client.studio)
+    card = await factory.create_card(client)
+
+    responses = await asyncio.gather(
+        buy_product(api, client, product, card),
+        api.delete(f"/products/{product.id}", headers=coach.headers),
+    )
+
+    assert [response.status_code for response in responses] in ([201, 409], [404, 204])
 
 
 async def test_coach_sees_the_amount_owed(api, factory, coach, client):

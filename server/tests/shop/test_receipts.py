@@ -5,9 +5,11 @@ import pytest
 from sqlalchemy import update
 
 from rondo.models.notifications import QueuedEmail
+from rondo.models.purchases import AttemptStatus, PaymentAttempt, PaymentKind, PurchaseStatus
 from rondo.models.receipts import Receipt
 from rondo.models.studios import Studio
 from rondo.models.users import Locale
+from rondo.services.billing.outcomes import apply_payment_failure, apply_payment_success
 from rondo.services.shop.receipts import calculate_included_vat, issue_credit_note, issue_receipt
 from tests.support.shop import create_purchase, list_items
 
@@ -135,6 +137,25 @@ async def test_credit_note_requires_an_open_receipt(context, factory, purchase):
     )
 
     assert await list_numbers(factory) == ["2027-0001", "2027-0002"]
+
+
+async def test_debit_returned_after_payment_nets_to_zero(context, factory, client):
+    purchase = await create_purchase(
+        factory, client, status=PurchaseStatus.PENDING, payment_kind=PaymentKind.SEPA
+    )
+    attempt = PaymentAttempt(
+        purchase_id=purchase.id,
+        kind=PaymentKind.SEPA,
+        status=AttemptStatus.PENDING,
+        created_at=factory.now,
+    )
+
+    async with context.begin_transaction() as transaction:
+        await apply_payment_success(transaction, await transaction.insert_row(attempt))
+        await apply_payment_failure(transaction, attempt, reason="MD06")
+
+    amounts = [document.amount_cents for document in await factory.list_rows(Receipt)]
+    assert sorted(amounts) == [-7500, 7500]
 
 
 async def test_payment_after_a_return_counts_once(context, factory, purchase):
