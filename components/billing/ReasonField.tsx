@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { TextField } from '@/components/ui/TextField';
-
-const MAX_REASON_LENGTH = 200;
+import { MAX_REASON_LENGTH } from '@/constants/limits';
 
 export function ReasonField(props: { value: string; onChange: (reason: string) => void }) {
   const { t } = useTranslation();

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { launchAppAs } from '../support/device';
+import { launchAppAs, restartApp } from '../support/device';
 import {
   addCard,
   createClient,
@@ -56,9 +56,16 @@ test('acceptance check 10: a new card replaces the old one, which can then be re
   await press('Change payment method');
   await press(/4444/, 'radio');
   await press('Use this payment method');
-
-  expect(await screen.findByText('Payment method changed')).toBeOnTheScreen();
+  await screen.findByRole('button', { name: 'Change payment method' });
   expect(await screen.findByText('Mastercard •••• 4444')).toBeOnTheScreen();
+
+  await restartApp('/payment-methods');
+  await press(/Visa/);
+  await press(/^Remove/);
+  await screen.findByText('Remove Visa •••• 4242?');
+  await press('Remove');
+
+  expect(await screen.findByText('Payment method removed')).toBeOnTheScreen();
 });
 
 test('keeping a cancelled subscription makes it active again', async () => {

@@ -2,18 +2,29 @@ import type { ApiClient } from '../../support/apiServer';
 import type { ScreenCase } from '../screenCase';
 
 async function findOwnSubscriptionId(api: ApiClient): Promise<string> {
-  return (await api.get('/me/subscriptions')).items[0].id;
+  return (await api.get('/me/subscriptions')).items.at(-1).id;
 }
 
 async function findCamilleSubscriptionId(api: ApiClient): Promise<string> {
   const [client] = (await api.get('/clients?search=client@example.com')).items;
-  return (await api.get(`/clients/${client.id}/subscriptions`)).items[0].id;
+  return (await api.get(`/clients/${client.id}/subscriptions`)).items.at(-1).id;
 }
 
 const getOwnPath = (prefix: string) => async (api: ApiClient) =>
   prefix + (await findOwnSubscriptionId(api));
 const getCoachPath = (prefix: string) => async (api: ApiClient) =>
   prefix + (await findCamilleSubscriptionId(api));
+
+/** A second subscription, so that the cases that show Camille's first one are unaffected. */
+async function createCancellingSubscription(api: ApiClient): Promise<string> {
+  const hasCommitment = (item: { minCommitmentPeriods: number }) => item.minCommitmentPeriods > 1;
+  const { id: productId } = (await api.get('/products')).items.find(hasCommitment);
+  const { id } =
+    (await api.get('/me/subscriptions')).items.find(hasCommitment) ??
+    (await api.post('/billing/subscriptions', { productId }));
+  await api.post(`/billing/subscriptions/${id}/cancel`);
+  return `/subscriptions/${id}`;
+}
 
 export const screenCases: ScreenCase[] = [
   { name: 'subscriptions', account: 'client', emptyAccount: 'newClient', path: '/subscriptions' },
@@ -35,6 +46,7 @@ export const screenCases: ScreenCase[] = [
     account: 'overdueClient',
     path: getOwnPath('/pay-subscription?subscriptionId='),
   },
+  { name: 'subscription-cancelling', account: 'client', path: createCancellingSubscription },
   { name: 'subscription-coach', account: 'coach', path: getCoachPath('/subscriptions/') },
   {
     name: 'subscription-pause',

@@ -99,15 +99,17 @@ async def retry_payment(context: Context, purchase_id: UUID) -> None:
         today = get_local_date(transaction.now, studio.timezone)
         if purchase.next_retry_on is None or purchase.next_retry_on > today:
             return
-        if purchase.owed_since is None:
-            purchase.next_retry_on = None
-            return
         if not await session.scalar(select(IS_RETRYABLE).where(Purchase.id == purchase_id)):
+            return
+        subscription = await find_live_subscription(transaction, purchase)
+        method = await load_method(transaction, (subscription or purchase).payment_method_id)
+        # Only a live subscription can be given another method before the next retry.
+        has_method = subscription or (method and is_method_chargeable(method, today))
+        if purchase.owed_since is None or studio.closed_at is not None or not has_method:
+            purchase.next_retry_on = None
             return
         failed_on = get_local_date(purchase.owed_since, studio.timezone)
         purchase.next_retry_on = get_next_retry_date(failed_on, today)
-        subscription = await find_live_subscription(transaction, purchase)
-        method = await load_method(transaction, (subscription or purchase).payment_method_id)
         request = await start_automatic_payment(context, transaction, purchase, method, today)
     await charge_card(context, request)
 
