@@ -23,12 +23,13 @@ export function EntitlementBalance({ entitlement }: Props) {
   const { t } = useTranslation();
   const { formatBalance, formatValidity } = useEntitlementTexts();
   const { creditsLeft: left, creditsUsed: used, creditsTotal: total } = entitlement;
+  const { weeklyBookingCount: booked, weeklyBookingLimit: limit } = entitlement;
   const usage =
     total === null ? formatBalance(entitlement) : t('booking.credits.used', { used, total });
   return (
     <View className="gap-2">
       <View className="flex-row items-center gap-3">
-        <AppText variant="subheading" className="flex-1">
+        <AppText variant="subheading" numberOfLines={3} className="flex-1">
           {entitlement.name}
         </AppText>
         <BalanceFigure entitlement={entitlement} />
@@ -37,6 +38,11 @@ export function EntitlementBalance({ entitlement }: Props) {
       <AppText variant="caption" color="textMuted">
         {usage} · {formatValidity(entitlement, 'medium')}
       </AppText>
+      {total !== null && limit !== null && (
+        <AppText variant="caption" color="textMuted" className="-mt-1.5">
+          {t('booking.credits.weekly', { booked, limit })}
+        </AppText>
+      )}
     </View>
   );
 }

@@ -6,7 +6,7 @@ import { useStopStandingBooking } from '@/hooks/booking/useStopStandingBooking';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { EventResponse, StandingBookingResponse } from '@/services/api/generated';
 import { WaitlistBadge } from './BookingBadge';
-import { DateTile } from './DateTile';
+import { ClassListRow } from './ClassListRow';
 import { RowSection } from './RowSection';
 
 type Props = { standingBookings: StandingBookingResponse[]; awaitedEvents: EventResponse[] };
@@ -14,7 +14,7 @@ type Props = { standingBookings: StandingBookingResponse[]; awaitedEvents: Event
 /** What will become a booking by itself: standing bookings and waitlist entries. */
 export function PendingBookings({ standingBookings, awaitedEvents }: Props) {
   const { t } = useTranslation();
-  const { formatDate, formatRelativeDay, formatTime } = useFormatters();
+  const { formatDate, formatTime } = useFormatters();
   const stopStandingBooking = useStopStandingBooking();
 
   return (
@@ -24,7 +24,6 @@ export function PendingBookings({ standingBookings, awaitedEvents }: Props) {
         rows={standingBookings.map(({ id, title, nextEventId, nextStartAt }) => (
           <ListRow
             key={id}
-            icon="repeat"
             title={title}
             subtitle={t('booking.standing.slot', {
               weekday: formatDate(nextStartAt, 'weekday'),
@@ -45,16 +44,12 @@ export function PendingBookings({ standingBookings, awaitedEvents }: Props) {
       />
       <RowSection
         title={t('booking.bookings.waitlist')}
-        rows={awaitedEvents.map((event) => (
-          <ListRow
+        rows={awaitedEvents.map(({ myWaitlistPosition: position, ...event }) => (
+          <ClassListRow
             key={event.id}
-            leading={<DateTile startAt={event.startAt} color={event.categoryColor} />}
-            title={event.title}
-            subtitle={`${formatRelativeDay(event.startAt, 'short')}, ${formatTime(event.startAt)}`}
-            trailing={
-              event.myWaitlistPosition && <WaitlistBadge position={event.myWaitlistPosition} />
-            }
-            onPress={() => router.push(`/classes/${event.id}`)}
+            {...event}
+            eventId={event.id}
+            badge={position !== null && <WaitlistBadge position={position} />}
           />
         ))}
       />

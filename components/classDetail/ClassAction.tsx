@@ -15,7 +15,7 @@ import { goToTab } from '@/utils/tabNavigation';
 
 type Props = { event: ClassDetails; isUpcoming: boolean; now: Date; onBook: () => void };
 
-/** The one primary action of Class Detail. */
+/** The footer of Class Detail. */
 export function ClassAction({ event, isUpcoming, now, onBook }: Props) {
   const { t } = useTranslation();
   if (!isUpcoming) {
@@ -23,9 +23,16 @@ export function ClassAction({ event, isUpcoming, now, onBook }: Props) {
   }
   if (event.myBookingId)
     return <CancelButton event={event} bookingId={event.myBookingId} now={now} />;
-  if (event.spotsLeft > 0) return <BookButton eventId={event.id} onPress={onBook} />;
-  if (event.myWaitlistPosition) return <LeaveWaitlistButton eventId={event.id} />;
-  return <WriteButton label={t('booking.waitlist.join')} onPress={onBook} />;
+  const isWaiting = event.myWaitlistPosition !== null;
+  if (event.spotsLeft === 0 && !isWaiting) {
+    return <WriteButton label={t('booking.waitlist.join')} onPress={onBook} />;
+  }
+  return (
+    <>
+      {event.spotsLeft > 0 && <BookButton eventId={event.id} onPress={onBook} />}
+      {isWaiting && <LeaveWaitlistButton eventId={event.id} />}
+    </>
+  );
 }
 
 function BookButton({ eventId, onPress }: { eventId: string; onPress: () => void }) {

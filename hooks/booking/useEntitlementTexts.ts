@@ -10,7 +10,8 @@ export function useEntitlementTexts() {
   /** 7 credits left */
   function formatBalance(entitlement: EntitlementResponse) {
     const { creditsLeft, weeklyBookingLimit: limit, weeklyBookingCount: booked } = entitlement;
-    if (creditsLeft !== null) return t('booking.credits.left', { count: creditsLeft });
+    if (entitlement.creditsTotal !== null)
+      return t('booking.credits.left', { count: creditsLeft ?? 0 });
     return limit ? t('booking.credits.weekly', { booked, limit }) : t('booking.credits.unlimited');
   }
 

@@ -70,6 +70,24 @@ describe('booking', () => {
     expect(screen.getByRole('button', { name: /Vinyasa Flow/ })).toBeOnTheScreen();
   });
 
+  test('checkout leads back to the class that needed a product', async () => {
+    await createEvent(coach);
+    await createProduct(coach);
+    await addCard(client);
+    await launchAppAs(client, '/schedule');
+    await press(BOOK_BUTTON);
+
+    await press('Buy a product');
+    await press(/5-class pack/);
+    await press('Buy');
+    await press('Pay €75.00');
+    await expectText(/all set/);
+    await press(BOOK_BUTTON);
+    await press('Confirm booking');
+
+    await expectText('You’re booked');
+  });
+
   test('the picker books with the pack that the client chooses', async () => {
     const event = await createEvent(coach);
     await buyPack();
@@ -179,9 +197,9 @@ describe('schedule', () => {
 
 describe('offline', () => {
   beforeEach(async () => {
-    await createEvent(coach);
+    const event = await createEvent(coach);
     await launchAppAs(client, '/schedule');
-    await waitFor(async () => expect(await readStoredCache()).toContain('Vinyasa Flow'));
+    await waitFor(async () => expect(await readStoredCache()).toContain(event.id));
     setDeviceOnline(false);
   });
 

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { VerifyEmailCard } from '@/components/accounts/VerifyEmailCard';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { AccountLinks } from '@/components/myAccount/AccountLinks';
@@ -49,6 +50,7 @@ export default function AccountScreen() {
         <QueryState isInline query={entitlementsQuery} skeleton={<CardsSkeleton count={2} />}>
           {({ items }) => <Balances entitlements={items} />}
         </QueryState>
+        <VerifyEmailCard />
         <AccountLinks upcomingCount={upcomingBookings.length} />
       </ScrollBody>
     </Screen>

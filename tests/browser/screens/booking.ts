@@ -22,6 +22,19 @@ function pressButton(
   return (page, t) => page.getByRole('button', { name: t(labelKey), exact: true }).click();
 }
 
+async function arrangePendingBookings(api: ApiClient) {
+  const events: EventResponse[] = (await api.get('/events')).items;
+  const event = events.findLast(({ spotsLeft, myBookingId }) => spotsLeft === 0 && !myBookingId);
+  await api.post(`/events/${event?.id}/waitlist`);
+  await api.post('/standing-bookings', { eventId: event?.id });
+  return '/bookings';
+}
+
+async function findUsedEntitlementPath(api: ApiClient) {
+  const [booking] = (await api.get('/me/bookings')).items;
+  return `/credits/${booking.entitlementId}`;
+}
+
 export const screenCases: ScreenCase[] = [
   { name: 'schedule', account: 'client', emptyAccount: 'newClient', path: '/schedule' },
   {
@@ -63,10 +76,6 @@ export const screenCases: ScreenCase[] = [
     path: '/bookings',
     prepare: (page, t) => page.getByRole('tab', { name: t('booking.bookings.past') }).click(),
   },
-  {
-    name: 'entitlement-detail',
-    account: 'client',
-    path: async (api) =>
-      `/credits/${(await api.get('/me/entitlements?scope=current')).items[0].id}`,
-  },
+  { name: 'my-bookings-pending', account: 'overdueClient', path: arrangePendingBookings },
+  { name: 'entitlement-detail', account: 'client', path: findUsedEntitlementPath },
 ];
