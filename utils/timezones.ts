@@ -10,10 +10,10 @@ function foldText(text: string): string {
 /** Matches city, country and IANA name, ignoring case and accents. Europe comes first. */
 export function searchTimezones(timezones: TimezoneResponse[], search: string) {
   const foldedSearch = foldText(search.trim());
-  const isEuropean = ({ name }: TimezoneResponse) => name.startsWith('Europe/');
+  const isEuropean = ({ ianaName }: TimezoneResponse) => ianaName.startsWith('Europe/');
   return timezones
-    .filter(({ city, country, name }) =>
-      foldText(`${city} ${country} ${name}`).includes(foldedSearch),
+    .filter(({ city, country, ianaName }) =>
+      foldText(`${city} ${country} ${ianaName}`).includes(foldedSearch),
     )
     .sort((first, second) => Number(isEuropean(second)) - Number(isEuropean(first)));
 }

@@ -9,7 +9,7 @@ type Props = { studio: StudioPreviewResponse; overline?: string };
 export function StudioPreviewCard({ studio, overline }: Props) {
   const { t } = useTranslation();
   return (
-    <Card className="items-center gap-1 py-6">
+    <Card className="items-center gap-1 rounded-card border border-divider py-6">
       <Avatar name={studio.name} photoUrl={studio.photoUrl} size={80} />
       {overline ? (
         <AppText variant="caption" weight="semibold" color="brandText" className="-mb-2 mt-2">

@@ -24,7 +24,7 @@ function TimezoneSearch({ timezones, value, onChange }: Props & { timezones: Tim
   const suggestedNames = new Set([value, getDeviceTimeZone(), ...SUGGESTED_NAMES]);
   const results = search.trim()
     ? searchTimezones(timezones, search).slice(0, MAX_RESULT_COUNT)
-    : timezones.filter(({ name }) => suggestedNames.has(name));
+    : timezones.filter(({ ianaName }) => suggestedNames.has(ianaName));
 
   return (
     <>
@@ -37,13 +37,13 @@ function TimezoneSearch({ timezones, value, onChange }: Props & { timezones: Tim
       />
       {/* The minimum height keeps the sheet from jumping with each keystroke. */}
       <View role="radiogroup" className="min-h-[288px] gap-2">
-        {results.map(({ name, city, country, utcOffsetMinutes }) => (
+        {results.map(({ ianaName, city, country, utcOffsetMinutes }) => (
           <ChoiceCard
-            key={name}
+            key={ianaName}
             title={city}
             subtitle={`${country} · ${formatUtcOffset(utcOffsetMinutes)}`}
-            isSelected={name === value}
-            onPress={() => onChange(name)}
+            isSelected={ianaName === value}
+            onPress={() => onChange(ianaName)}
           />
         ))}
         {results.length === 0 && (
@@ -58,7 +58,7 @@ export function TimezoneField({ value, onChange }: Props) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const query = useListTimezonesQuery({ locale: useAccount().user.locale });
-  const selected = query.currentData?.items.find(({ name }) => name === value);
+  const selected = query.currentData?.items.find(({ ianaName }) => ianaName === value);
   const label = t('accounts.settings.timezone');
 
   function selectTimezone(timezone: string) {

@@ -3356,7 +3356,7 @@ export type PauseRequest = {
   reason?: string;
 };
 export type TimezoneResponse = {
-  name: string;
+  ianaName: string;
   city: string;
   country: string;
   utcOffsetMinutes: number;

@@ -33,9 +33,9 @@ test.each([
 });
 
 test('searchTimezones ignores accents and lists Europe first', () => {
-  const canary = { name: 'Atlantic/Canary', city: 'Canarias', country: 'España' };
-  const madrid = { name: 'Europe/Madrid', city: 'Madrid', country: 'España' };
-  const paris = { name: 'Europe/Paris', city: 'París', country: 'Francia' };
+  const canary = { ianaName: 'Atlantic/Canary', city: 'Canarias', country: 'España' };
+  const madrid = { ianaName: 'Europe/Madrid', city: 'Madrid', country: 'España' };
+  const paris = { ianaName: 'Europe/Paris', city: 'París', country: 'Francia' };
   const timezones = [canary, madrid, paris].map((zone) => ({ ...zone, utcOffsetMinutes: 0 }));
 
   const cities = searchTimezones(timezones, 'espana ').map(({ city }) => city);

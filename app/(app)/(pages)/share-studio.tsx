@@ -2,8 +2,8 @@ import { Redirect } from 'expo-router';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 import type Svg from 'react-native-svg';
+import { QrCode } from '@/components/accounts/QrCode';
 import { RegenerateCodeRow } from '@/components/accounts/RegenerateCodeRow';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
@@ -14,12 +14,10 @@ import { ListRow } from '@/components/ui/ListRow';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useInvitationSharing } from '@/hooks/accounts/useInvitationSharing';
 import { useStudio } from '@/hooks/useAccount';
-import { useColors } from '@/hooks/useColors';
 import { useWriteAction } from '@/hooks/useWriteAction';
 
 export default function ShareStudioScreen() {
   const { t } = useTranslation();
-  const colors = useColors();
   const { id, name, joinCode, joinUrl } = useStudio();
   const qrCode = useRef<Svg>(null);
   const sharing = useInvitationSharing();
@@ -65,14 +63,7 @@ export default function ShareStudioScreen() {
             aria-label={t('accounts.share.qrLabel')}
             className="overflow-hidden rounded-field"
           >
-            <QRCode
-              value={joinUrl}
-              size={196}
-              quietZone={20}
-              color={colors.onBrand}
-              backgroundColor={colors.white}
-              getRef={(svg) => void (qrCode.current = svg)}
-            />
+            <QrCode ref={qrCode} text={joinUrl} size={204} />
           </View>
           <AppText variant="caption" color="textMuted" className="text-center">
             {t('accounts.share.intro')}

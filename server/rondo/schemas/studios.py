@@ -96,7 +96,7 @@ class UpdateChecklistRequest(Schema):
 
 
 class TimezoneResponse(Schema):
-    name: str
+    iana_name: str
     city: str
     country: str
     utc_offset_minutes: int

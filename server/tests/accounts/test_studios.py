@@ -77,7 +77,7 @@ async def test_timezones_are_named_in_the_requested_locale(api, coach):
     page = (await api.get("/timezones?locale=de", headers=coach.headers)).json()
 
     assert {
-        "name": "Europe/Vienna",
+        "ianaName": "Europe/Vienna",
         "city": "Wien",
         "country": "Österreich",
         "utcOffsetMinutes": 60,

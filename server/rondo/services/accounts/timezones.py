@@ -30,7 +30,7 @@ def describe_timezones_at(locale: Locale, hour_start: datetime) -> list[Timezone
     format_locale = FORMAT_LOCALES[locale]
     return [
         TimezoneResponse(
-            name=name,
+            iana_name=name,
             city=get_timezone_location(ZoneInfo(name), format_locale, return_city=True),
             country=format_locale.territories[country_code],
             utc_offset_minutes=get_utc_offset_minutes(name, hour_start),
