@@ -32,7 +32,7 @@ export function BottomTabs({ state, navigation, insets }: BottomTabBarProps) {
               aria-selected={isSelected}
               onPress={() => {
                 navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-                navigation.navigate(route.name);
+                navigation.navigate(route.name, route.params);
               }}
               className="flex-1 items-center gap-0.5 active:opacity-70"
             >
