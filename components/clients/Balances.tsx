@@ -51,7 +51,7 @@ export function Balances({ client }: { client: ClientResponse }) {
         footer={
           <>
             <AppText variant="label" color="brandText" className="flex-1">
-              {t('clients.balances.change')}
+              {t(balance.subscriptionId ? 'clients.balances.adjust' : 'clients.balances.change')}
             </AppText>
             <Icon name="sliders" size={16} color="brandText" />
           </>

@@ -4,13 +4,13 @@ import { DateTimeField } from '@/components/form/DateTimeField';
 import { FormTextField } from '@/components/form/FormTextField';
 import { RowGroup } from '@/components/ui/Card';
 import { Stepper } from '@/components/ui/Stepper';
+import { MAX_REASON_LENGTH } from '@/constants/limits';
 import { useFieldRules } from '@/hooks/useFieldRules';
 import { useFormatters } from '@/hooks/useFormatters';
 import { addDays } from '@/utils/days';
 
 export const MAX_CREDITS = 200;
 const MAX_VALIDITY_DAYS = 730;
-const MAX_REASON_LENGTH = 200;
 
 type Values = { validUntil: string; reason: string };
 type FieldProps = { form: UseFormReturn<Values> };

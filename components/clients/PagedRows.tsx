@@ -8,11 +8,12 @@ import type { usePagedList } from '@/hooks/usePagedList';
 type Props<Item> = {
   list: ReturnType<typeof usePagedList<Item>>;
   renderRow: (item: Item) => ReactNode;
+  header?: ReactNode;
   empty: ReactNode;
 };
 
 /** A virtualised group of rows that loads its next page near the end. */
-export function PagedRows<Item extends { id: string }>({ list, renderRow, empty }: Props<Item>) {
+export function PagedRows<Item extends { id: string }>({ list, renderRow, ...body }: Props<Item>) {
   return (
     <QueryState query={list} skeleton={<RowsSkeleton count={8} />}>
       {(items) => (
@@ -28,7 +29,7 @@ export function PagedRows<Item extends { id: string }>({ list, renderRow, empty 
           onEndReached={list.loadMore}
           onEndReachedThreshold={1}
           isLoadingMore={list.isLoadingMore}
-          empty={empty}
+          {...body}
         />
       )}
     </QueryState>

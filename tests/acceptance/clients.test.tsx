@@ -57,6 +57,43 @@ describe('Clients tab', () => {
     expect((await listEmails('invited@example.com'))[0]?.text).toContain(coach.studio.joinCode);
   });
 
+  test('clients who were added without an invitation can be invited together', async () => {
+    const email = 'later@example.com';
+    await coach.api.post('/clients', { name: 'Anaïs Blanc', email, sendInvitation: false });
+    await launchAppAs(coach, '/clients');
+
+    await press('Invite by e-mail');
+    await screen.findByText('Invite 1 client?');
+    await press('Invite by e-mail');
+
+    await screen.findByText('1 invitation sent');
+    expect(await listEmails(email)).toHaveLength(1);
+  });
+
+  test('a client without an account can be removed', async () => {
+    await coach.api.post('/clients', { name: 'Anaïs Blanc' });
+    await launchAppAs(coach, '/clients');
+    await press(/Anaïs Blanc/);
+    await press('Edit details');
+
+    await press('Remove client');
+    await screen.findByText('Remove Anaïs Blanc?');
+    await press('Remove client');
+
+    expect(await screen.findByText('Bring your clients in')).toBeOnTheScreen();
+  });
+
+  test('a list of 1,500 clients renders only the rows near the screen', async () => {
+    const names = Array.from({ length: 1500 }, (_, index) => `Member ${index},,1,2027-06-30`);
+    await chooseFile([HEADER, ...names]);
+    await press('Next');
+    await press('Import 1500 clients');
+
+    await press('See clients');
+
+    expect((await screen.findAllByText(/^Member \d+$/)).length).toBeLessThan(50);
+  });
+
   test('an address that another client has is refused under its field', async () => {
     await coach.api.post('/clients', { name: 'Anaïs Blanc', email: 'anais@example.com' });
     await launchAppAs(coach, '/add-client');

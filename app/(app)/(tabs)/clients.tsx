@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ClientRow } from '@/components/clients/ClientRow';
+import { InviteAllNotice } from '@/components/clients/InviteAllNotice';
 import { NoClients } from '@/components/clients/NoClients';
 import { PagedRows } from '@/components/clients/PagedRows';
 import { WriteButton } from '@/components/form/WriteButton';
@@ -12,7 +13,10 @@ import { SearchField } from '@/components/ui/SearchField';
 import { useStudio } from '@/hooks/useAccount';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { usePagedList } from '@/hooks/usePagedList';
-import type { ClientSummaryResponse } from '@/services/api/generated';
+import {
+  useCountUninvitedClientsQuery,
+  type ClientSummaryResponse,
+} from '@/services/api/generated';
 
 export default function ClientsScreen() {
   const { t } = useTranslation();
@@ -20,6 +24,7 @@ export default function ClientsScreen() {
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText.replace(/\s+/g, ' ').trim());
   const clients = usePagedList<ClientSummaryResponse>('/clients', { search });
+  const uninvitedCount = useCountUninvitedClientsQuery().data?.clientCount ?? 0;
   // The previous matches stay visible while the next search loads.
   const canKeepRows = !clients.error && Boolean(clients.data?.length);
 
@@ -69,6 +74,7 @@ export default function ClientsScreen() {
         renderRow={(client) => (
           <ClientRow client={client} onPress={() => router.push(`/client/${client.id}`)} />
         )}
+        header={!search && uninvitedCount > 0 && <InviteAllNotice count={uninvitedCount} />}
         empty={<NoClients search={search} />}
       />
     </Screen>

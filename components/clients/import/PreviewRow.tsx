@@ -11,7 +11,7 @@ export function PreviewRow({ row }: { row: PreviewRowResponse }) {
   const contact = [
     !row.isNewClient && t('clients.import.review.existingBadge'),
     row.email,
-    row.phone,
+    row.phone.replaceAll(' ', '\u00A0'),
   ].filter(Boolean);
 
   function describeBalance() {

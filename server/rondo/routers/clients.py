@@ -18,6 +18,7 @@ from rondo.schemas.clients import (
     ClientDetailsRequest,
     ClientResponse,
     ClientSummaryResponse,
+    InvitationCountResponse,
 )
 from rondo.services.accounts.rate_limits import check_rate_limit
 from rondo.services.clients import added_clients, directory, invitations
@@ -76,9 +77,33 @@ async def update_client(
     return await directory.get_client_response(transaction, studio, current_id)
 
 
+@router.delete("/clients/{client_id}", status_code=status.HTTP_204_NO_CONTENT)
+async def remove_client(
+    client_id: UUID, studio: OwnedStudioDep, transaction: TransactionDep
+) -> None:
+    """For a client without an account."""
+    await added_clients.remove_added_client(transaction, studio.studio_id, client_id)
+
+
 @router.post("/clients/{client_id}/invite", dependencies=[Depends(limit_invitations)])
 async def invite_client(
     client_id: UUID, studio: OwnedStudioDep, transaction: TransactionDep
 ) -> ClientResponse:
     await invitations.invite_client(transaction, studio, client_id)
     return await directory.get_client_response(transaction, studio, client_id)
+
+
+@router.get("/client-invitations/pending")
+async def count_uninvited_clients(
+    studio: OwnedStudioDep, transaction: TransactionDep
+) -> InvitationCountResponse:
+    client_count = await invitations.count_uninvited_clients(transaction, studio.studio_id)
+    return InvitationCountResponse(client_count=client_count)
+
+
+@router.post("/client-invitations/send", dependencies=[Depends(limit_invitations)])
+async def invite_uninvited_clients(
+    studio: OwnedStudioDep, transaction: TransactionDep
+) -> InvitationCountResponse:
+    client_count = await invitations.invite_uninvited_clients(transaction, studio.studio_id)
+    return InvitationCountResponse(client_count=client_count)

@@ -87,3 +87,7 @@ class ClientActionResponse(Schema):
     credits_delta: int | None
     valid_until: date | None
     created_at: datetime
+
+
+class InvitationCountResponse(Schema):
+    client_count: int

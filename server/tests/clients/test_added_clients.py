@@ -95,3 +95,48 @@ async def test_details_of_an_account_cannot_be_edited_by_the_coach(api, coach, c
     response = await api.put(f"/clients/{client.user.id}", json=details, headers=coach.headers)
 
     assert response.json()["code"] == "client_has_account"
+
+
+async def test_only_uninvited_clients_with_an_address_are_counted(api, coach, client):
+    await add_client(api, coach, email="invited@example.com")
+    await add_client(api, coach, email="uninvited@example.com", sendInvitation=False)
+    await add_client(api, coach, email=None)
+
+    response = await api.get("/client-invitations/pending", headers=coach.headers)
+
+    assert response.json() == {"clientCount": 1}
+
+
+async def test_inviting_everyone_twice_sends_one_email_each(api, coach, context, mailer):
+    await add_client(api, coach, sendInvitation=False)
+
+    for _ in range(2):
+        await api.post("/client-invitations/send", headers=coach.headers)
+    await run_due_jobs(context)
+
+    assert [email.recipient for email in mailer.list_emails()] == ["anais@example.com"]
+
+
+async def test_removed_client_leaves_the_list(api, coach):
+    client_id = (await add_client(api, coach)).json()["id"]
+
+    await api.delete(f"/clients/{client_id}", headers=coach.headers)
+
+    assert await list_clients(api, coach) == []
+
+
+async def test_removing_a_client_frees_the_booked_spot(api, factory, coach):
+    client_id = (await add_client(api, coach)).json()["id"]
+    event = await factory.create_event(coach.studio)
+    booking = {"eventId": str(event.id), "clientId": client_id, "complimentary": True}
+    (await api.post("/bookings", json=booking, headers=coach.headers)).raise_for_status()
+
+    await api.delete(f"/clients/{client_id}", headers=coach.headers)
+
+    assert (await factory.reload_row(event)).booked_count == 0
+
+
+async def test_account_cannot_be_removed_by_the_coach(api, coach, client):
+    response = await api.delete(f"/clients/{client.user.id}", headers=coach.headers)
+
+    assert response.json()["code"] == "client_has_account"

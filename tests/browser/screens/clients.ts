@@ -60,9 +60,16 @@ async function openReviewStep(page: Page, t: TFunction) {
   await page.getByText(t('clients.import.review.title')).waitFor();
 }
 
-/** Holds or answers the request, so that every variant finds the same clients to import. */
+/** Holds or answers the request in the page, so every variant finds the same clients to import. */
 async function startImport(page: Page, t: TFunction, result?: object) {
-  await page.route('**/apply', (route) => result && route.fulfill({ json: result }));
+  await page.evaluate((body) => {
+    const sendRequest = window.fetch;
+    window.fetch = (request, options) => {
+      if (!(request instanceof Request) || !request.url.endsWith('/apply'))
+        return sendRequest(request, options);
+      return body ? Promise.resolve(Response.json(body)) : new Promise(() => undefined);
+    };
+  }, result);
   await page.route('**/progress', (route) => route.fulfill({ json: { percent: 62 } }));
   await openReviewStep(page, t);
   await pressButton(page, t('clients.import.review.submit', { count: 3 }));
@@ -75,6 +82,12 @@ const sheetCase = { ...addedClientCase, isStatic: true } as const;
 
 export const screenCases: ScreenCase[] = [
   { name: 'list', account: 'coach', emptyAccount: 'newCoach', path: '/clients' },
+  {
+    name: 'list-uninvited',
+    account: 'coach',
+    isStatic: true,
+    path: (api) => addClientWithCredits(api).then(() => '/clients'),
+  },
   { name: 'add', account: 'coach', path: '/add-client', isStatic: true },
   { name: 'page', ...clientCase },
   { name: 'page-owing', account: 'coach', path: findClientPath('overdue@example.com') },

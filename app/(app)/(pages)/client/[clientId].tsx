@@ -38,7 +38,7 @@ export default function ClientScreen() {
         query.currentData && (
           <WriteButton
             icon="shopping-bag"
-            label={t('clients.page.recordSale')}
+            label={t('backOffice.sale.title')}
             onPress={() => setOpenSheet('sale')}
           />
         )
@@ -58,7 +58,11 @@ export default function ClientScreen() {
             {section === 'purchases' && <ClientPurchases clientId={clientId} />}
             {section === 'log' && <ClientActionLog clientId={clientId} />}
             <EditClientSheet client={client} isOpen={openSheet === 'edit'} onClose={closeSheet} />
-            <RecordSaleSheet clientId={clientId} isOpen={openSheet === 'sale'} onClose={closeSheet} />
+            <RecordSaleSheet
+              clientId={clientId}
+              isOpen={openSheet === 'sale'}
+              onClose={closeSheet}
+            />
           </>
         )}
       </QueryState>

@@ -10,6 +10,7 @@ from rondo.models.studios import Membership
 from rondo.models.users import Role, User
 from rondo.schemas.clients import AddClientRequest, ClientDetailsRequest
 from rondo.services.access import Caller, StudioAccess
+from rondo.services.accounts.deletion import erase_account, erase_client_data
 from rondo.services.announcements import announce_user_change
 from rondo.services.clients.claims import merge_memberships
 from rondo.services.clients.directory import get_active_membership
@@ -74,15 +75,32 @@ async def add_client(
     return client_id
 
 
+async def lock_added_client(
+    transaction: Transaction, studio_id: UUID, client_id: UUID
+) -> tuple[User, Membership]:
+    """Takes the directory lock, so no account claims the client meanwhile."""
+    await lock_client_directory(transaction, studio_id)
+    membership = await get_active_membership(transaction, studio_id, client_id)
+    client = await transaction.session.get_one(User, client_id)
+    if client.password_hash is not None:
+        raise ConflictError("client_has_account", "Only its owner edits or deletes an account")
+    return client, membership
+
+
+async def remove_added_client(transaction: Transaction, studio_id: UUID, client_id: UUID) -> None:
+    """Has the effects of an account deletion: bookings are released, and receipts are kept."""
+    client, _ = await lock_added_client(transaction, studio_id, client_id)
+    # Set first, so releasing the bookings sends this client no notification.
+    client.deleted_at = transaction.now
+    await erase_client_data(transaction, client_id)
+    await erase_account(transaction, client)
+
+
 async def update_added_client(
     transaction: Transaction, studio: StudioAccess, client_id: UUID, request: ClientDetailsRequest
 ) -> UUID:
     """Returns the client's id, which changes when the new address is that of a joined account."""
-    await lock_client_directory(transaction, studio.studio_id)
-    membership = await get_active_membership(transaction, studio.studio_id, client_id)
-    client = await transaction.session.get_one(User, client_id)
-    if client.password_hash is not None:
-        raise ConflictError("client_has_account", "Only the account's owner edits its details")
+    client, membership = await lock_added_client(transaction, studio.studio_id, client_id)
     for other, other_membership in await list_clients_with_email(
         transaction, studio.studio_id, request.email
     ):
