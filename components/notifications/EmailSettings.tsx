@@ -19,7 +19,7 @@ import { TOPIC_APPEARANCES } from './topicAppearances';
 
 export function EmailSettings() {
   const { t } = useTranslation();
-  const { email } = useAccount().user;
+  const { email, role } = useAccount().user;
   const query = useListNotificationPreferencesQuery();
   return (
     <>
@@ -27,7 +27,11 @@ export function EmailSettings() {
         <SectionTitle title={t('notifications.settings.emailTitle')} />
         <AppText color="textMuted">{t('notifications.settings.emailMessage', { email })}</AppText>
       </View>
-      <QueryState isInline query={query} skeleton={<RowsSkeleton />}>
+      <QueryState
+        isInline
+        query={query}
+        skeleton={<RowsSkeleton count={role === 'coach' ? 1 : 6} />}
+      >
         {({ items }) => (
           <RowGroup>
             {items.map((preference) => (

@@ -24,12 +24,13 @@ type Props = {
 };
 
 export function InboxList({ notifications, isLoadingMore, onEndReached }: Props) {
-  const { formatRelativeDay } = useFormatters();
+  const { formatRelativeDay, getToday } = useFormatters();
   const { timezone } = useStudio();
   const isOffline = useIsOffline();
   const openSubject = useOpenSubject();
   const [markRead] = useMarkNotificationReadMutation();
   const days = notifications.map(({ createdAt }) => getLocalDay(createdAt, timezone));
+  const currentYear = getToday().slice(0, 4);
 
   function openNotification(notification: NotificationResponse) {
     if (!notification.isRead && !isOffline) void markRead({ notificationId: notification.id });
@@ -46,11 +47,12 @@ export function InboxList({ notifications, isLoadingMore, onEndReached }: Props)
       onEndReached={onEndReached}
       renderItem={({ item, index }) => {
         const isFirstOfDay = days[index] !== days[index - 1];
+        const dateStyle = days[index]?.startsWith(currentYear) ? 'medium' : 'long';
         return (
           <View>
             {isFirstOfDay && (
               <View className={index === 0 ? 'pb-3' : 'py-3'}>
-                <SectionTitle title={formatRelativeDay(item.createdAt, 'medium')} />
+                <SectionTitle title={formatRelativeDay(item.createdAt, dateStyle)} />
               </View>
             )}
             <GroupedRow isFirst={isFirstOfDay} isLast={days[index] !== days[index + 1]}>

@@ -1,6 +1,6 @@
 from typing import Literal
 
-from aiosmtplib import SMTPException, SMTPRecipientsRefused
+from aiosmtplib import SMTPException, SMTPNotSupported, SMTPRecipientsRefused
 from fastapi_mail import (
     ConnectionConfig,
     FastMail,
@@ -69,6 +69,8 @@ class SmtpMailer:
             is_permanent = code >= MIN_PERMANENT_FAILURE_CODE
             error_class = RecipientRefusedError if is_permanent else MailDeliveryError
             raise error_class(f"RCPT TO returned {code}") from error
+        except SMTPNotSupported as error:
+            raise RecipientRefusedError("A non-ASCII recipient requires SMTPUTF8") from error
         except ConnectionErrors as error:
             cause_name = type(error.__context__).__name__
             raise MailDeliveryError(f"Connection or login failed: {cause_name}") from error

@@ -1,5 +1,6 @@
 import asyncio
 from dataclasses import replace
+from datetime import UTC, datetime
 
 from dev.jobs import run_due_jobs
 from rondo.adapters.mailer import MailDeliveryError, RecipientRefusedError
@@ -11,6 +12,12 @@ from rondo.services.notifications.delivery import (
     lease_due_emails,
 )
 from tests.support.notifications import send_notification
+from tests.support.processes import (
+    enqueue_job_scan,
+    load_process_stand_ins,
+    run_worker_process,
+    wait_until,
+)
 
 
 class FailingMailer:
@@ -155,3 +162,14 @@ async def test_refused_recipient_is_abandoned_after_the_last_attempt(context, fa
     await run_due_jobs(context)
 
     assert await factory.list_rows(QueuedEmail) == []
+
+
+async def test_celery_worker_delivers_a_queued_email(database_url, factory):
+    await create_queued_email(factory, next_attempt_at=datetime(2020, 1, 1, tzinfo=UTC))
+    process_mailer = load_process_stand_ins(database_url).mailer
+
+    async with run_worker_process(database_url):
+        enqueue_job_scan(database_url, "deliver_emails")
+        emails = await wait_until(lambda: process_mailer.list_emails("camille@example.com"))
+
+    assert [email.subject for email in emails] == ["Class moved"]

@@ -34,9 +34,9 @@ class RecordingHandler:
 
 
 @contextmanager
-def run_smtp_server(port, recipient_reply="250 OK"):
+def run_smtp_server(port, recipient_reply="250 OK", **options):
     handler = RecordingHandler(recipient_reply)
-    controller = Controller(handler, hostname="127.0.0.1", port=port, ready_timeout=30)
+    controller = Controller(handler, hostname="127.0.0.1", port=port, ready_timeout=30, **options)
     controller.start()
     try:
         yield handler.messages
@@ -102,3 +102,8 @@ async def test_international_address_is_delivered(smtp_mailer, port):
         await smtp_mailer.send_email(replace(EMAIL, recipient="zoé@müller.example.com"))
 
     assert len(messages) == 1
+
+
+async def test_international_address_is_refused_without_smtputf8(smtp_mailer, port):
+    with run_smtp_server(port, enable_SMTPUTF8=False), pytest.raises(RecipientRefusedError):
+        await smtp_mailer.send_email(replace(EMAIL, recipient="zoé@example.com"))
