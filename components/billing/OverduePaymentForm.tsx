@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PaymentErrorNotice } from '@/components/checkout/PaymentErrorNotice';
 import { WriteButton } from '@/components/form/WriteButton';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { PaymentMethodPicker } from '@/components/shop/PaymentMethodPicker';
-import { AppText } from '@/components/ui/AppText';
+import { TotalLine } from '@/components/shop/TotalLine';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Notice } from '@/components/ui/Notice';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { useBillingFormatters } from '@/hooks/billing/useBillingFormatters';
 import { useOverduePayment } from '@/hooks/billing/useOverduePayment';
@@ -24,7 +24,7 @@ export function OverduePaymentForm({ subscription, header }: Props) {
   const { t } = useTranslation();
   const { formatMoney } = useBillingFormatters();
   const selection = useMethodSelection({ preferredId: subscription.paymentMethodId });
-  const { payWith, failureMessage } = useOverduePayment(subscription.id, goBack);
+  const { payment, payWith } = useOverduePayment(subscription.id, goBack);
   const { method } = selection;
   const amount = formatMoney(subscription.amountOwedCents);
   const methodHint = subscription.canChangeMethod ? t('billing.pay.keepsMethod') : undefined;
@@ -42,12 +42,13 @@ export function OverduePaymentForm({ subscription, header }: Props) {
 
   const footer = subscription.canPayNow && (
     <>
-      {failureMessage ? <Notice tone="danger" message={failureMessage} /> : null}
+      <PaymentErrorNotice payment={payment} />
       <WriteButton
         icon="lock"
         label={t('billing.pay.confirm', { amount })}
         hint={method ? methodHint : t('billing.method.chooseFirst')}
         isDisabled={!method}
+        isBusy={payment.isInProgress}
         onPress={() => method && payWith(method.id)}
       />
     </>
@@ -58,10 +59,7 @@ export function OverduePaymentForm({ subscription, header }: Props) {
       <ScrollBody>
         <Card
           footer={
-            <>
-              <AppText variant="label">{t('billing.pay.due')}</AppText>
-              <AppText variant="heading">{amount}</AppText>
-            </>
+            <TotalLine label={t('billing.pay.due')} amountCents={subscription.amountOwedCents} />
           }
         >
           <SubscriptionHeading subscription={subscription} variant="subheading" />
@@ -69,8 +67,12 @@ export function OverduePaymentForm({ subscription, header }: Props) {
         {(isDebitPending || !subscription.canPayNow) && (
           <SubscriptionNotice subscription={subscription} />
         )}
-        <SectionTitle title={t('shop.checkout.payWith')} />
-        <PaymentMethodPicker selection={selection} />
+        {subscription.canPayNow && !payment.isUnconfirmed && (
+          <>
+            <SectionTitle title={t('shop.checkout.payWith')} />
+            <PaymentMethodPicker selection={selection} />
+          </>
+        )}
       </ScrollBody>
     </Screen>
   );

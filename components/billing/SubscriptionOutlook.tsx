@@ -20,13 +20,15 @@ export function SubscriptionOutlook({ subscription, remainingPaymentCount: count
   const { t } = useTranslation();
   const { formatDay, formatMoney } = useBillingFormatters();
   const { key, day } = selectOutlook(subscription);
+  // No-break spaces keep the date on one line.
+  const date = formatDay(day).replaceAll(' ', '\u00a0');
   const showsPayments = key === 'ends' && subscription.priceCents > 0 && typeof count === 'number';
 
   return (
     <AppText className="flex-1">
       <Trans
         i18nKey={`billing.summary.${key}`}
-        values={{ date: formatDay(day), amount: formatMoney(subscription.amountOwedCents) }}
+        values={{ date, amount: formatMoney(subscription.amountOwedCents) }}
         components={{ b: <AppText weight="bold" /> }}
       />
       {showsPayments &&

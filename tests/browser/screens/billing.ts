@@ -47,6 +47,18 @@ export const screenCases: ScreenCase[] = [
     path: getOwnPath('/pay-subscription?subscriptionId='),
   },
   { name: 'subscription-cancelling', account: 'client', path: createCancellingSubscription },
+  {
+    name: 'dev-panel',
+    account: 'client',
+    path: '/subscriptions',
+    async prepare(page) {
+      await page.addInitScript("localStorage.removeItem('isDevPanelHidden')");
+      await page.reload();
+      await page.getByRole('button', { name: 'Developer tools' }).click();
+      await page.getByRole('radio', { name: 'By test card' }).click();
+      await page.getByRole('button', { name: 'Read the outbox' }).click();
+    },
+  },
   { name: 'subscription-coach', account: 'coach', path: getCoachPath('/subscriptions/') },
   {
     name: 'subscription-pause',
