@@ -6,7 +6,7 @@ import { CategorySheet } from '@/components/categories/CategorySheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { SelectField } from '@/components/ui/SelectField';
 import type { CategoryResponse } from '@/services/api/generated';
-import type { ClassFormValues } from '@/utils/classForm';
+import type { ClassFormValues } from '@/services/planning/classForm';
 
 type Props = { form: UseFormReturn<ClassFormValues>; categories: CategoryResponse[] };
 

@@ -17,7 +17,7 @@ import type {
   EventResponse,
   EventSeriesResponse,
 } from '@/services/api/generated';
-import { getIsoWeekday, getOwnWeekday, type ClassFormValues } from '@/utils/classForm';
+import { getIsoWeekday, getOwnWeekday, type ClassFormValues } from '@/services/planning/classForm';
 import { CategoryField } from './CategoryField';
 import { RepeatFields } from './RepeatFields';
 import { StartFields } from './StartFields';

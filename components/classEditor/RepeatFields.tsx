@@ -7,7 +7,7 @@ import { FieldFrame } from '@/components/ui/FieldFrame';
 import { Stepper } from '@/components/ui/Stepper';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useFormatters } from '@/hooks/useFormatters';
-import { getDefaultLastDay, getIsoWeekday, type RepeatValues } from '@/utils/classForm';
+import { getDefaultLastDay, getIsoWeekday, type RepeatValues } from '@/services/planning/classForm';
 import { getWeekStart, listDays } from '@/utils/days';
 
 const MAX_INTERVAL_WEEKS = 8;

@@ -8,9 +8,9 @@ import { useStudio } from '@/hooks/useAccount';
 import { getDeviceTimeZone, useFormatters } from '@/hooks/useFormatters';
 import { useNow } from '@/hooks/useNow';
 import type { EventResponse } from '@/services/api/generated';
-import type { ClassFormValues } from '@/utils/classForm';
+import type { ClassFormValues } from '@/services/planning/classForm';
 import { getLocalDay, getLocalTime } from '@/utils/days';
-import { getPlanningRange } from '@/utils/planning';
+import { getPlanningRange } from '@/services/planning/calendar';
 
 type Props = { form: UseFormReturn<ClassFormValues>; event: EventResponse | undefined };
 

@@ -3,17 +3,23 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FirstRunChecklist } from '@/components/accounts/FirstRunChecklist';
 import { ListBody } from '@/components/layout/ListBody';
+import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
 import { StatTile } from '@/components/ui/StatTile';
 import { StatusBadge } from '@/components/ui/StatusBadge';
+import { useStudio } from '@/hooks/useAccount';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNow } from '@/hooks/useNow';
-import type { ClosureResponse, EventResponse } from '@/services/api/generated';
+import {
+  useGetChecklistQuery,
+  type ClosureResponse,
+  type EventResponse,
+} from '@/services/api/generated';
 import { countDaysBetween } from '@/utils/days';
-import type { DayFigures } from '@/utils/planning';
+import type { DayFigures } from '@/services/planning/calendar';
 import { PlanningClassCard } from './PlanningClassCard';
 
 // The server generates recurring classes this far ahead.
@@ -74,6 +80,15 @@ function DayFigureTiles({
 function EmptyDay({ day }: { day: string }) {
   const { t } = useTranslation();
   const dayOffset = countDaysBetween(useFormatters().getToday(), day);
+  const checklist = useGetChecklistQuery({ studioId: useStudio().id }).data;
+  // The checklist fills the page, and leaves no room for an illustration.
+  if (checklist && !checklist.hasEvent && !checklist.isChecklistDismissed) {
+    return (
+      <AppText color="textMuted" className="text-center">
+        {t('planning.empty.title')}
+      </AppText>
+    );
+  }
   if (dayOffset < 0) return <EmptyState icon="calendar" title={t('planning.empty.past')} />;
   const message = t(
     dayOffset > SERIES_HORIZON_DAYS ? 'planning.empty.distant' : 'planning.empty.message',

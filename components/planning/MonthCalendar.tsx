@@ -18,7 +18,7 @@ import {
   listMonthWeeks,
   sumFiguresByDay,
   type DayFigures,
-} from '@/utils/planning';
+} from '@/services/planning/calendar';
 
 const MAX_DOT_COUNT = 4;
 

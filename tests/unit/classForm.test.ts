@@ -1,6 +1,6 @@
 import type { CategoryResponse, EventSeriesResponse } from '@/services/api/generated';
-import { buildNewValues, buildUpdateRequest } from '@/utils/classForm';
-import { listMonthWeeks, parseDayParameter } from '@/utils/planning';
+import { buildNewValues, buildUpdateRequest } from '@/services/planning/classForm';
+import { listMonthWeeks, parseDayParameter } from '@/services/planning/calendar';
 
 const TIME_ZONE = 'Europe/Paris';
 const category = { id: 'yoga', name: 'Yoga' } as CategoryResponse;

@@ -20,7 +20,7 @@ import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useToast } from '@/hooks/useToast';
 import { useCreateClosureMutation, usePreviewClosureQuery } from '@/services/api/generated';
 import { goBack } from '@/utils/navigation';
-import { parseDayParameter } from '@/utils/planning';
+import { parseDayParameter } from '@/services/planning/calendar';
 
 export default function CloseStudioScreen() {
   const { t } = useTranslation();

@@ -21,7 +21,7 @@ import {
   parseDayParameter,
   PLANNING_REACH_WEEKS,
   sumFiguresByDay,
-} from '@/utils/planning';
+} from '@/services/planning/calendar';
 
 export default function PlanningScreen() {
   const { t } = useTranslation();

@@ -1,5 +1,5 @@
 import type { ClosureResponse, EventResponse } from '@/services/api/generated';
-import { addDays, countDaysBetween, getLocalDay, getWeekStart, listDays } from './days';
+import { addDays, countDaysBetween, getLocalDay, getWeekStart, listDays } from '@/utils/days';
 
 /** Planning reaches this many weeks into the past and into the future. */
 export const PLANNING_REACH_WEEKS = 104;

@@ -8,7 +8,7 @@ import type {
   Recurrence,
   UpdateEventRequest,
 } from '@/services/api/generated';
-import { addDays, getLocalDay, getLocalTime, getWeekdayIndex, toInstant } from './days';
+import { addDays, getLocalDay, getLocalTime, getWeekdayIndex, toInstant } from '@/utils/days';
 
 const DEFAULT_TIME = '18:00';
 const DEFAULT_SERIES_DAYS = 12 * 7;
