@@ -30,7 +30,7 @@ export default function CatalogueScreen() {
   const studio = useStudio();
   const query = useListProductsQuery({ studioId: studio.id });
   const { currentData: categories } = useListCategoriesQuery({ studioId: studio.id });
-  const categoryNames = categories?.items.filter((row) => !row.archived).map((row) => row.name);
+  const categoryCount = categories?.items.filter(({ archived }) => !archived).length;
   const newProductButton = {
     icon: 'plus',
     label: t('shop.editor.newTitle'),
@@ -58,7 +58,9 @@ export default function CatalogueScreen() {
                   icon="tag"
                   title={t('shop.catalogue.categories')}
                   subtitle={
-                    categoryNames && (categoryNames.join(', ') || t('shop.catalogue.noCategories'))
+                    categoryCount === 0
+                      ? t('shop.catalogue.noCategories')
+                      : categoryCount && t('shop.catalogue.categoryCount', { count: categoryCount })
                   }
                   onPress={() => router.push('/categories')}
                 />
