@@ -1,4 +1,4 @@
-import type { TimezoneResponse } from '@/services/api/generated';
+type NamedTimezone = { ianaName: string; city: string; country: string };
 
 function foldText(text: string): string {
   return text
@@ -8,9 +8,12 @@ function foldText(text: string): string {
 }
 
 /** Matches city, country and IANA name, ignoring case and accents. Europe comes first. */
-export function searchTimezones(timezones: TimezoneResponse[], search: string) {
+export function searchTimezones<Timezone extends NamedTimezone>(
+  timezones: Timezone[],
+  search: string,
+) {
   const foldedSearch = foldText(search.trim());
-  const isEuropean = ({ ianaName }: TimezoneResponse) => ianaName.startsWith('Europe/');
+  const isEuropean = ({ ianaName }: Timezone) => ianaName.startsWith('Europe/');
   return timezones
     .filter(({ city, country, ianaName }) =>
       foldText(`${city} ${country} ${ianaName}`).includes(foldedSearch),

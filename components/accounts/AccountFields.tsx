@@ -1,6 +1,6 @@
 /** The fields that sign-up, sign-in and the profile share, each with its keyboard and rules. */
 import type { ComponentProps } from 'react';
-import type { FieldValues } from 'react-hook-form';
+import type { FieldValues, Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '@/components/form/FormTextField';
 import { useFieldRules } from '@/hooks/useFieldRules';
@@ -8,7 +8,9 @@ import { useFieldRules } from '@/hooks/useFieldRules';
 const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 128;
 
-type FieldProps<Values extends FieldValues> = ComponentProps<typeof FormTextField<Values>>;
+type FieldProps<Values extends FieldValues> = ComponentProps<
+  typeof FormTextField<Values, Path<Values>>
+>;
 type Props<Values extends FieldValues> = Pick<FieldProps<Values>, 'form' | 'name'> &
   Partial<FieldProps<Values>>;
 

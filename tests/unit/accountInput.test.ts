@@ -36,9 +36,8 @@ test('searchTimezones ignores accents and lists Europe first', () => {
   const canary = { ianaName: 'Atlantic/Canary', city: 'Canarias', country: 'España' };
   const madrid = { ianaName: 'Europe/Madrid', city: 'Madrid', country: 'España' };
   const paris = { ianaName: 'Europe/Paris', city: 'París', country: 'Francia' };
-  const timezones = [canary, madrid, paris].map((zone) => ({ ...zone, utcOffsetMinutes: 0 }));
 
-  const cities = searchTimezones(timezones, 'espana ').map(({ city }) => city);
+  const cities = searchTimezones([canary, madrid, paris], 'espana ').map(({ city }) => city);
 
   expect(cities).toEqual(['Madrid', 'Canarias']);
 });
