@@ -5,6 +5,7 @@ from rondo.models.bookings import Booking, BookingStatus
 from rondo.models.client_records import ClientRecord
 from rondo.models.waitlist import WaitlistEntry
 from rondo.services.clients.claims import MOVED_MODELS, claim_client_records
+from tests.support.accounts import read_latest_code, sign_up
 from tests.support.clients import get_client, list_clients
 
 EMAIL = "anais@example.com"
@@ -58,6 +59,17 @@ async def test_verified_account_receives_the_credits_on_joining(api, factory, co
 
     items = await list_clients(api, coach)
     assert [(item["id"], item["creditsLeft"]) for item in items] == [(str(user.id), 5)]
+
+
+async def test_joined_account_receives_the_credits_on_verifying(api, context, coach, added_client):
+    headers = await sign_up(api, email=EMAIL)
+    await api.post("/studios/join", json={"joinCode": coach.studio.join_code}, headers=headers)
+    code = await read_latest_code(context, EMAIL)
+
+    await api.post("/me/email-verification", json={"code": code}, headers=headers)
+
+    items = await list_clients(api, coach)
+    assert [(item["hasAccount"], item["creditsLeft"]) for item in items] == [(True, 5)]
 
 
 async def test_unverified_account_receives_nothing(api, factory, coach, added_client):

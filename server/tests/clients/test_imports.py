@@ -9,7 +9,7 @@ from dev.jobs import run_due_jobs
 from rondo.models.client_records import ClientImport
 from rondo.models.entitlements import Entitlement
 from rondo.models.notifications import QueuedEmail
-from rondo.models.users import Locale
+from rondo.models.users import Locale, User
 from rondo.services.clients.imports import writes
 from tests.support.clients import (
     SAMPLES_DIRECTORY,
@@ -82,6 +82,20 @@ async def test_importing_again_finds_a_client_whose_details_were_corrected(api, 
     await import_file(api, coach, build_csv([ANAIS]))
 
     assert await list_balances(api, coach) == [("Anaïs Noir", 8)]
+
+
+async def test_importing_again_finds_an_account_whose_new_address_is_unverified(
+    api, factory, coach
+):
+    client = await factory.create_client(coach.studio, email=ANAIS[1], name=ANAIS[0])
+    await import_file(api, coach, build_csv([ANAIS]))
+    async with factory.context.begin_transaction() as transaction:
+        user = await transaction.session.get_one(User, client.user.id)
+        user.email, user.email_verified_at = "new@example.com", None
+
+    await import_file(api, coach, build_csv([ANAIS]))
+
+    assert await list_balances(api, coach) == [("Anaïs Blanc", 8)]
 
 
 async def test_import_completes_an_added_client_without_an_address(api, coach):

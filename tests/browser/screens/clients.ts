@@ -81,7 +81,21 @@ const addedClientCase = { account: 'coach', path: addClientWithCredits } as cons
 const sheetCase = { ...addedClientCase, isStatic: true } as const;
 
 export const screenCases: ScreenCase[] = [
-  { name: 'list', account: 'coach', emptyAccount: 'newCoach', path: '/clients' },
+  { name: 'list', account: 'coach', path: '/clients' },
+  {
+    name: 'list-empty',
+    account: 'newCoach',
+    path: '/clients',
+    isStatic: true,
+    // Every seeded studio has a client.
+    async prepare(page, t) {
+      await page.route('**/clients?*', (route) =>
+        route.fulfill({ json: { items: [], nextCursor: null } }),
+      );
+      await page.reload();
+      await page.getByText(t('clients.list.emptyTitle')).waitFor();
+    },
+  },
   {
     name: 'list-uninvited',
     account: 'coach',

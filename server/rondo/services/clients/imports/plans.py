@@ -23,6 +23,7 @@ class ExistingClient:
     email: str | None
     phone: str
     locale: Locale
+    is_unverified_account: bool
     import_key: str | None
     has_imported_balance: bool
     # True once the client has had a pack or any other balance outside a subscription.
@@ -89,9 +90,11 @@ class ImportPlan:
 class ClientIndex:
     def __init__(self, clients: list[ExistingClient]) -> None:
         self._by_key = {client.import_key: client for client in clients if client.import_key}
-        self._by_key |= {client.email: client for client in clients if client.email}
+        # Anyone can sign up with any name and address, so these identify no unverified account.
+        trusted_clients = [client for client in clients if not client.is_unverified_account]
+        self._by_key |= {client.email: client for client in trusted_clients if client.email}
         self._by_name: dict[str, list[ExistingClient]] = defaultdict(list)
-        for client in clients:
+        for client in trusted_clients:
             self._by_name[fold_name(client.name)].append(client)
 
     def find_by_key(self, key: str) -> ExistingClient | None:

@@ -3,7 +3,7 @@ from datetime import date, timedelta
 from itertools import islice
 from uuid import UUID
 
-from sqlalchemy import exists, or_, select
+from sqlalchemy import exists, select
 
 from rondo.context import Context, Transaction
 from rondo.models.client_actions import ClientAction, ClientActionKind
@@ -48,6 +48,7 @@ async def plan_import(
             User.email,
             User.phone,
             User.locale,
+            User.password_hash.is_not(None) & User.email_verified_at.is_(None),
             ClientRecord.import_key,
             exists().where(
                 ClientAction.membership_id == Membership.id,
@@ -60,8 +61,6 @@ async def plan_import(
         .join_from(Membership, User, User.id == Membership.client_id)
         .outerjoin(ClientRecord, ClientRecord.membership_id == Membership.id)
         .where(Membership.studio_id == studio_id, Membership.ended_at.is_(None))
-        # Anyone can sign up with any address, so an unverified account receives no balance.
-        .where(or_(User.password_hash.is_(None), User.email_verified_at.is_not(None)))
     )
     existing_clients = [ExistingClient(*row) for row in result]
     return await asyncio.to_thread(
