@@ -24,13 +24,14 @@ export const startSession =
     dispatch(sessionStarted(user));
   };
 
-/** Forgets the account on this device: its token and its whole cache. */
+/** Forgets the account on this device: its token, its whole cache and its files. */
 export const endSession =
   ({ hasExpired = false } = {}): AppThunk<Promise<void>> =>
-  async (dispatch, _getState, { tokenStorage }) => {
+  async (dispatch, _getState, { files, tokenStorage }) => {
     dispatch(sessionEnded({ hasExpired }));
     dispatch(api.util.resetApiState());
     await tokenStorage.deleteToken();
+    files.deleteSharedFiles();
   };
 
 /** Runs at launch. A token without an account, or the reverse, is left by a reinstall or restore. */

@@ -19,6 +19,7 @@ export function SwitchRow({ value, onChange, isDisabled, ...row }: Props) {
       {...row}
       control={
         <Switch
+          accessible
           aria-label={row.title}
           value={value}
           disabled={isDisabled}

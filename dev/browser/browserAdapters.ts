@@ -31,6 +31,7 @@ export const browserAdapters: Partial<Adapters> = {
       const href = URL.createObjectURL(new Blob([bytes], { type: mimeType }));
       Object.assign(document.createElement('a'), { href, download: name }).click();
     },
+    deleteSharedFiles: () => undefined,
   },
   reminders: {
     getPermission: async () => reminderPermission,

@@ -1,8 +1,12 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { shareAsync } from 'expo-sharing';
 import type { FileAccess } from './types';
+
+function getShareDirectory(): Directory {
+  return new Directory(Paths.cache, 'shared');
+}
 
 export const nativeFileAccess: FileAccess = {
   async pickDocument() {
@@ -19,9 +23,14 @@ export const nativeFileAccess: FileAccess = {
   },
 
   async shareFile({ name, mimeType, bytes }) {
-    const file = new File(Paths.cache, name);
-    file.create({ overwrite: true });
+    const file = new File(getShareDirectory(), name);
+    file.create({ intermediates: true, overwrite: true });
     file.write(bytes);
     await shareAsync(file.uri, { mimeType });
+  },
+
+  deleteSharedFiles() {
+    const directory = getShareDirectory();
+    if (directory.exists) directory.delete();
   },
 };

@@ -17,6 +17,8 @@ export type FileAccess = {
   pickDocument(): Promise<PickedFile | null>;
   pickPhoto(): Promise<PickedFile | null>;
   shareFile(file: SharedFile): Promise<void>;
+  /** Shared files stay on the device for the app that receives them, and may hold IBANs. */
+  deleteSharedFiles(): void;
 };
 
 export type Reminder = { id: string; title: string; body: string; fireAt: Date; eventId: string };

@@ -73,6 +73,7 @@ function createAdapters(): Adapters {
       pickDocument: async () => device.fileToPick,
       pickPhoto: async () => device.fileToPick,
       shareFile: async (file) => void device.sharedFiles.push(file),
+      deleteSharedFiles: () => void (device.sharedFiles = []),
     },
     reminders: {
       getPermission: async () => device.reminderPermission,

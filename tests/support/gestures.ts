@@ -23,7 +23,9 @@ export async function typeText(label: Name, text: string) {
 
 export async function toggleSwitch(label: Name) {
   const control = await screen.findByRole('switch', { name: label });
-  await act(async () => void fireEvent(control, 'valueChange', !control.props.value));
+  await act(
+    async () => void fireEvent(control, 'valueChange', !(control.props.value ?? control.props.on)),
+  );
 }
 
 export async function selectOption(label: string, optionLabel: string) {
