@@ -42,27 +42,33 @@ async def plan_import(
 ) -> ImportPlan:
     result = await transaction.session.execute(
         select(
-            Membership.id,
-            User.id,
+            Membership.id.label("membership_id"),
+            User.id.label("user_id"),
             User.name,
             User.email,
             User.phone,
             User.locale,
-            User.password_hash.is_not(None) & User.email_verified_at.is_(None),
+            (User.password_hash.is_not(None) & User.email_verified_at.is_(None)).label(
+                "is_unverified_account"
+            ),
             ClientRecord.import_key,
-            exists().where(
+            exists()
+            .where(
                 ClientAction.membership_id == Membership.id,
                 ClientAction.kind == ClientActionKind.CREDITS_IMPORTED,
-            ),
-            exists().where(
+            )
+            .label("has_imported_balance"),
+            exists()
+            .where(
                 Entitlement.membership_id == Membership.id, Entitlement.subscription_id.is_(None)
-            ),
+            )
+            .label("has_balance"),
         )
         .join_from(Membership, User, User.id == Membership.client_id)
         .outerjoin(ClientRecord, ClientRecord.membership_id == Membership.id)
         .where(Membership.studio_id == studio_id, Membership.ended_at.is_(None))
     )
-    existing_clients = [ExistingClient(*row) for row in result]
+    existing_clients = [ExistingClient(**row._asdict()) for row in result]
     return await asyncio.to_thread(
         build_plan, *rows, existing_clients, add_to_existing_credits=options.add_to_existing_credits
     )
