@@ -167,7 +167,7 @@ describe('schedule', () => {
 
     await press('HIIT', 'radio');
 
-    await waitFor(() => expect(screen.queryByText('Vinyasa Flow')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Vinyasa Flow')).not.toBeOnTheScreen());
     await expectText('Lunch HIIT');
   });
 
@@ -305,6 +305,6 @@ describe('standing booking', () => {
 
     await press('Stop booking Vinyasa Flow');
 
-    await waitFor(() => expect(screen.queryByText('Regular bookings')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Regular bookings')).not.toBeOnTheScreen());
   });
 });

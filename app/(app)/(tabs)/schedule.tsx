@@ -15,14 +15,14 @@ import { CardsSkeleton } from '@/components/ui/Skeleton';
 import { WeekStrip } from '@/components/ui/WeekStrip';
 import { spacing } from '@/constants/theme';
 import { useDayScrolling } from '@/hooks/booking/useDayScrolling';
-import { SCHEDULE_WEEK_COUNT, useSchedule } from '@/hooks/booking/useSchedule';
+import { SCHEDULE_WEEK_COUNT, useUpcomingClasses } from '@/hooks/booking/useUpcomingClasses';
 import { useStudio } from '@/hooks/useAccount';
 import { hasPassed } from '@/utils/instants';
 
 export default function ScheduleScreen() {
   const { t } = useTranslation();
   const studio = useStudio();
-  const { query, now, today, events, closures, ...filter } = useSchedule();
+  const { query, now, today, events, closures, ...filter } = useUpcomingClasses();
   const { list, items, scrollProps, selectedDay, selectDay } = useDayScrolling(events, today);
   const [sheet, setSheet] = useState({ eventId: '', isOpen: false });
   const openSheet = useCallback((eventId: string) => setSheet({ eventId, isOpen: true }), []);

@@ -12,7 +12,7 @@ import { hasPassed } from '@/utils/instants';
 export const SCHEDULE_WEEK_COUNT = 2;
 
 /** The classes that have not ended, narrowed by a category filter that needs no request. */
-export function useSchedule() {
+export function useUpcomingClasses() {
   const { id: studioId, timezone } = useStudio();
   const now = useNow();
   const query = useListEventsQuery({ studioId });
