@@ -1,4 +1,4 @@
-import type { Adapters } from '@/services/adapters/types';
+import { nativeAdapters } from '@/nativeAdapters';
 import { api } from '@/services/api/generated';
 import { createStore } from '@/store/createStore';
 import { applySpots } from '@/store/liveSpots';
@@ -14,11 +14,11 @@ const SPOTS = { eventId: 'first', bookedCount: 1, spotsLeft: 9 };
 
 async function createScheduleStore() {
   jest.spyOn(globalThis, 'fetch').mockImplementation(async () => Response.json(SCHEDULE));
-  const tokenStorage = { readToken: async () => null, deleteToken: async () => undefined };
   const { store, restored } = createStore({
+    ...nativeAdapters,
     apiUrl: 'http://rondo.test',
-    tokenStorage,
-  } as Adapters);
+    files: { ...nativeAdapters.files, deleteSharedFiles: jest.fn() },
+  });
   await restored;
   return {
     store,
