@@ -6,13 +6,13 @@ import { useIntendedClass } from '@/hooks/shop/useIntendedClass';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { PurchaseResponse } from '@/services/api/generated';
 
-type Props = { purchase: PurchaseResponse; eventId?: string };
+type Props = { purchase: PurchaseResponse | undefined; eventId?: string };
 
 export function ResultActions({ purchase, eventId }: Props) {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
   const intendedClass = useIntendedClass(eventId);
-  const state = getPurchaseState(purchase);
+  const state = purchase && getPurchaseState(purchase);
   const bookingLabel = intendedClass
     ? t('shop.result.bookClass', {
         title: intendedClass.title,
@@ -25,9 +25,9 @@ export function ResultActions({ purchase, eventId }: Props) {
     if (eventId) router.push(`/classes/${eventId}?book=1`);
   }
 
-  function retryPayment() {
-    if (state === 'owed') router.replace(`/purchases/${purchase.id}`);
-    else router.dismissTo({ pathname: `/checkout/${purchase.productId}`, params: { eventId } });
+  function retryPayment({ id, productId }: PurchaseResponse) {
+    if (state === 'owed') router.replace(`/purchases/${id}`);
+    else router.dismissTo({ pathname: `/checkout/${productId}`, params: { eventId } });
   }
 
   return (
@@ -35,8 +35,8 @@ export function ResultActions({ purchase, eventId }: Props) {
       {(state === 'paid' || state === 'pending') && (
         <Button label={bookingLabel} onPress={continueToBooking} />
       )}
-      {(state === 'failed' || state === 'owed') && (
-        <Button label={t('common.actions.retry')} onPress={retryPayment} />
+      {purchase && (state === 'failed' || state === 'owed') && (
+        <Button label={t('common.actions.retry')} onPress={() => retryPayment(purchase)} />
       )}
       <Button
         variant="secondary"

@@ -11,7 +11,6 @@ import { TotalLine } from '@/components/shop/TotalLine';
 import { Card } from '@/components/ui/Card';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { QueryState } from '@/components/ui/QueryState';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { usePurchase } from '@/hooks/shop/usePurchase';
 
 export default function PaymentResultScreen() {
@@ -19,12 +18,11 @@ export default function PaymentResultScreen() {
   const { top } = useSafeAreaInsets();
   const { purchaseId, eventId } = useLocalSearchParams<{ purchaseId: string; eventId?: string }>();
   const query = usePurchase(purchaseId);
-  const hasLoadFailed = Boolean(query.error) && !query.currentData;
 
   return (
     <Screen
-      header={hasLoadFailed ? <ScreenHeader /> : <View style={{ height: top }} />}
-      footer={query.currentData && <ResultActions purchase={query.currentData} eventId={eventId} />}
+      header={<View style={{ height: top }} />}
+      footer={<ResultActions purchase={query.currentData} eventId={eventId} />}
     >
       <QueryState query={query}>
         {(purchase) => (
