@@ -35,6 +35,10 @@ export const cachePersistConfig: PersistConfig<ApiState> = {
   storage: AsyncStorage,
   whitelist: ['queries'],
   throttle: 500,
-  transforms: [createTransform(selectPersistedQueries, (queries: Queries) => queries)],
+  transforms: [
+    createTransform(selectPersistedQueries, (queries: Queries) => queries, {
+      whitelist: ['queries'],
+    }),
+  ],
   migrate: async (state) => (state?._persist.version === CACHE_VERSION ? state : undefined),
 };

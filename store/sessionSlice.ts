@@ -1,4 +1,5 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import { api, type StudioResponse, type UserResponse } from '@/services/api/generated';
 
 type SessionState = {
@@ -44,12 +45,17 @@ export const sessionSlice = createSlice({
       state.pendingJoinCode = action.payload;
     },
   },
+  // An unchanged account keeps its identity, or each refetch would render every screen again.
   extraReducers: (builder) => {
     builder.addMatcher(api.endpoints.getMe.matchFulfilled, (state, { payload }) => {
-      if (state.user?.id === payload.id) state.user = payload;
+      if (state.user?.id === payload.id) {
+        state.user = copyWithStructuralSharing(original(state)?.user, payload);
+      }
     });
     builder.addMatcher(api.endpoints.listStudios.matchFulfilled, (state, { payload }) => {
-      if (state.token) state.studios = payload.items;
+      if (state.token) {
+        state.studios = copyWithStructuralSharing(original(state)?.studios, payload.items);
+      }
     });
   },
 });
