@@ -12,7 +12,6 @@ import { useSendRosterMessageMutation, type EventResponse } from '@/services/api
 
 type Props = { event: EventResponse; isOpen: boolean; onClose: () => void };
 
-/** The form lives outside the sheet, so a draft survives closing it. */
 export function RosterMessageSheet({ event, isOpen, onClose }: Props) {
   const { t } = useTranslation();
   const rules = useFieldRules();
@@ -22,6 +21,11 @@ export function RosterMessageSheet({ event, isOpen, onClose }: Props) {
   const form = useForm({ defaultValues: { text: '' } });
   const clientCount = event.bookedCount + (includeWaitlist ? event.waitlistCount : 0);
 
+  function resetAndClose() {
+    form.reset();
+    onClose();
+  }
+
   const [submit] = useFormSubmit(form, async ({ text }) => {
     const rosterMessageRequest = { text, includeWaitlist };
     const { recipientCount } = await sendMessage({
@@ -29,8 +33,7 @@ export function RosterMessageSheet({ event, isOpen, onClose }: Props) {
       rosterMessageRequest,
     }).unwrap();
     showToast(t('planning.message.sent', { count: recipientCount }));
-    form.reset();
-    onClose();
+    resetAndClose();
   });
 
   return (
@@ -38,7 +41,7 @@ export function RosterMessageSheet({ event, isOpen, onClose }: Props) {
       title={t('planning.message.title')}
       subtitle={t('planning.message.channels')}
       isOpen={isOpen}
-      onClose={onClose}
+      onClose={resetAndClose}
     >
       <FormTextField
         form={form}

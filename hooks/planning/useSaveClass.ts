@@ -16,7 +16,11 @@ import {
   type UpdateEventRequest,
 } from '@/services/api/generated';
 import { getErrorMessage } from '@/translation/errorMessages';
-import { buildCreateRequest, buildUpdateRequest, type ClassFormValues } from '@/services/planning/classForm';
+import {
+  buildCreateRequest,
+  buildUpdateRequest,
+  type ClassFormValues,
+} from '@/services/planning/classForm';
 import { goBack } from '@/utils/navigation';
 
 /** Creates a class, or updates `event`, and then leaves the editor. */

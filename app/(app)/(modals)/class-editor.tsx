@@ -13,7 +13,11 @@ import { useStudio } from '@/hooks/useAccount';
 import { useAdapters } from '@/hooks/useAdapters';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useListCategoriesQuery } from '@/services/api/generated';
-import { buildDuplicateValues, buildEditValues, buildNewValues } from '@/services/planning/classForm';
+import {
+  buildDuplicateValues,
+  buildEditValues,
+  buildNewValues,
+} from '@/services/planning/classForm';
 import { combineQueries } from '@/utils/combineQueries';
 import { parseDayParameter } from '@/services/planning/calendar';
 
