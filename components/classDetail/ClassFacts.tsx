@@ -1,20 +1,22 @@
 import { useTranslation } from 'react-i18next';
-import { Linking, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { Avatar } from '@/components/ui/Avatar';
 import { RowGroup } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { useClassTimes } from '@/hooks/booking/useClassTimes';
 import { useStudio } from '@/hooks/useAccount';
+import { useOpenUrl } from '@/hooks/useOpenUrl';
 import type { EventResponse } from '@/services/api/generated';
 import { hasPassed } from '@/utils/instants';
 
-const MAP_SEARCH_URL = Platform.OS === 'ios' ? 'maps:?q=' : 'geo:0,0?q=';
+const MAP_SEARCH_URL = Platform.OS === 'ios' ? 'https://maps.apple.com/?q=' : 'geo:0,0?q=';
 
 type Props = { event: EventResponse; isUpcoming: boolean; now: Date };
 
 export function ClassFacts({ event, isUpcoming, now }: Props) {
   const { t } = useTranslation();
+  const openUrl = useOpenUrl();
   const { formatDeadline } = useClassTimes();
   const { name: studioName, address, coachPhotoUrl } = useStudio();
   const cancellation = hasPassed(event.cancelDeadline, now)
@@ -46,7 +48,7 @@ export function ClassFacts({ event, isUpcoming, now }: Props) {
               icon="navigation"
               color="textMuted"
               label={t('booking.detail.directions')}
-              onPress={() => void Linking.openURL(MAP_SEARCH_URL + encodeURIComponent(address))}
+              onPress={() => openUrl(MAP_SEARCH_URL + encodeURIComponent(address))}
             />
           ) : undefined
         }
