@@ -1,6 +1,6 @@
 import { createInstance } from 'i18next';
 import type { Page } from 'playwright-core';
-import { TEST_ACCOUNTS, TEST_PASSWORD, type TestAccountName } from '@/dev/testAccounts';
+import { TEST_ACCOUNTS, TEST_PASSWORD } from '@/dev/testAccounts';
 import { languages } from '@/translation/languages';
 import { createApiClient } from '../support/apiServer';
 import { PHONE_VIEWPORT, type Preview } from './preview';
@@ -35,10 +35,13 @@ function toGermanWorstCase(key: string, value: unknown) {
   return isName ? (value + LONG_NAME_SUFFIX).slice(0, 60) : value;
 }
 
-async function signIn(apiUrl: string, accountName: TestAccountName | undefined, variant: Variant) {
-  if (!accountName) return { api: createApiClient(apiUrl), storage: {} };
-  const credentials = { email: TEST_ACCOUNTS[accountName].email, password: TEST_PASSWORD };
-  const { token, user } = await createApiClient(apiUrl).post('/auth/signin', credentials);
+async function signIn(apiUrl: string, account: ScreenCase['account'], variant: Variant) {
+  const anonymousApi = createApiClient(apiUrl);
+  if (!account) return { api: anonymousApi, storage: {} };
+  const email =
+    typeof account === 'string' ? TEST_ACCOUNTS[account].email : await account(anonymousApi);
+  const credentials = { email, password: TEST_PASSWORD };
+  const { token, user } = await anonymousApi.post('/auth/signin', credentials);
   const api = createApiClient(apiUrl, token);
   const { items: studios } = await api.get('/studios');
   const replacer = variant === 'german' ? toGermanWorstCase : undefined;
@@ -49,18 +52,32 @@ async function signIn(apiUrl: string, accountName: TestAccountName | undefined, 
   return { api, storage: { sessionToken: token, 'persist:session': JSON.stringify(session) } };
 }
 
-async function interceptRequests(page: Page, apiUrl: string, variant: Variant) {
+async function interceptRequests(
+  page: Page,
+  apiUrl: string,
+  variant: Variant,
+  { responseOverrides = {} }: ScreenCase,
+) {
   const headers = { 'Access-Control-Allow-Origin': '*' };
   await page.route(`${apiUrl}/**`, async (route) => {
     if (variant === 'loading') return;
     if (variant === 'error') {
       return route.fulfill({ status: 500, headers, json: { code: 'internal_error', message: '' } });
     }
-    if (variant !== 'german' || route.request().method() !== 'GET') return route.continue();
+    const [, overrides] =
+      Object.entries(responseOverrides).find(([path]) =>
+        route
+          .request()
+          .url()
+          .startsWith(apiUrl + path),
+      ) ?? [];
+    const reviver = variant === 'german' ? toGermanWorstCase : undefined;
+    if (route.request().method() !== 'GET' || !(reviver || overrides)) return route.continue();
     const response = await route.fetch();
     if (response.headers()['content-type'] !== 'application/json')
       return route.fulfill({ response });
-    return route.fulfill({ response, json: JSON.parse(await response.text(), toGermanWorstCase) });
+    const json = JSON.parse(await response.text(), reviver);
+    return route.fulfill({ response, json: Object.assign(json, overrides) });
   });
 }
 
@@ -83,8 +100,8 @@ export async function captureScreen(
   variant: Variant,
   outputPath: string,
 ) {
-  const accountName = variant === 'empty' ? screenCase.emptyAccount : screenCase.account;
-  const { api, storage } = await signIn(preview.apiUrl, accountName, variant);
+  const account = variant === 'empty' ? screenCase.emptyAccount : screenCase.account;
+  const { api, storage } = await signIn(preview.apiUrl, account, variant);
   const { formatLocale, translation } = languages[variant === 'german' ? 'de' : 'en'];
   const page = await preview.openPhone({
     storage: { ...storage, isDevPanelHidden: 'true' },
@@ -98,7 +115,7 @@ export async function captureScreen(
   try {
     const devTools = await page.context().newCDPSession(page);
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
-    await interceptRequests(page, preview.apiUrl, variant);
+    await interceptRequests(page, preview.apiUrl, variant, screenCase);
     await page.goto(
       typeof screenCase.path === 'string' ? screenCase.path : await screenCase.path(api),
     );

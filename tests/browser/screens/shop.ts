@@ -1,6 +1,7 @@
 import type { Page } from 'playwright-core';
 import type { TFunction } from 'i18next';
 import type { ApiClient } from '../../support/apiServer';
+import { createBuyer, createClientOfClosedStudio, PACK } from '../isolatedAccounts';
 import type { ScreenCase } from '../screenCase';
 
 const DECLINED_CARD = '4000000000000002';
@@ -32,6 +33,38 @@ async function ensureUnknownPurchase(api: ApiClient) {
   return api.post('/billing/charges', { productId, amountCents, methodId });
 }
 
+async function ensureDebitPurchase(api: ApiClient) {
+  const { items } = await api.get('/me/purchases');
+  const existingPurchase = items.find(({ paymentKind }: any) => paymentKind === 'sepa');
+  if (existingPurchase) return existingPurchase;
+  const { id: productId, priceCents: amountCents } = await findProduct(api, 'pack');
+  const mandate = (await api.get('/billing/methods')).items.find(
+    ({ kind }: any) => kind === 'sepa',
+  );
+  return api.post('/billing/charges', { productId, amountCents, methodId: mandate.id });
+}
+
+async function createPackBuyer(api: ApiClient) {
+  return (await createBuyer(api, PACK)).client.email;
+}
+
+async function createWithdrawnBuyer(api: ApiClient) {
+  const { client } = await createBuyer(api, PACK);
+  await client.api.post(`${await getLatestPurchasePath(client.api)}/withdrawal`);
+  return client.email;
+}
+
+async function createRefundedBuyer(api: ApiClient) {
+  const { coach, client } = await createBuyer(api, PACK);
+  const purchasePath = await getLatestPurchasePath(client.api);
+  await coach.api.post(`${purchasePath}/refund`, { reason: 'Moved away' });
+  return client.email;
+}
+
+async function getLatestPurchasePath(api: ApiClient) {
+  return `/purchases/${(await api.get('/me/purchases')).items[0].id}`;
+}
+
 function clickButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name }).last().click();
 }
@@ -51,11 +84,19 @@ function advanceEditor(stepCount: number) {
 
 const getPaidResultPath = async (api: ApiClient) =>
   `/payment-result/${await findPurchaseId(api, (row) => row.receiptId && !row.subscriptionId)}`;
+const getUnknownResultPath = async (api: ApiClient) =>
+  `/payment-result/${(await ensureUnknownPurchase(api)).id}`;
 const getOwedPurchasePath = async (api: ApiClient) =>
   `/purchases/${await findPurchaseId(api, (row) => row.amountOwedCents)}`;
 
 export const screenCases: ScreenCase[] = [
   { name: 'shop', account: 'client', emptyAccount: 'newClient', path: '/shop' },
+  {
+    name: 'shop-closed-studio',
+    account: createClientOfClosedStudio,
+    path: '/shop',
+    isStatic: true,
+  },
   {
     name: 'shop-for-class',
     account: 'client',
@@ -85,17 +126,58 @@ export const screenCases: ScreenCase[] = [
       await page.getByText(t('shop.checkout.declined')).waitFor();
     },
   },
+  {
+    name: 'checkout-no-method-offered',
+    account: 'client',
+    path: createProductPath('/checkout/', 'pack'),
+    responseOverrides: { '/billing/methods': { items: [], offeredKinds: [] } },
+    isStatic: true,
+  },
   { name: 'result-paid', account: 'client', path: getPaidResultPath },
   {
-    name: 'result-unknown',
+    name: 'result-debit-pending',
     account: 'client',
-    path: async (api) => `/payment-result/${(await ensureUnknownPurchase(api)).id}`,
+    path: async (api) => `/payment-result/${(await ensureDebitPurchase(api)).id}`,
+    isStatic: true,
+  },
+  { name: 'result-unknown', account: 'client', path: getUnknownResultPath, isStatic: true },
+  {
+    name: 'result-failed-after-timeout',
+    account: 'client',
+    path: getUnknownResultPath,
+    responseOverrides: {
+      '/purchases/': {
+        status: 'failed',
+        isOutcomeUnknown: false,
+        isPaymentPending: false,
+        failureReason: 'not_received',
+      },
+    },
+    isStatic: true,
   },
   { name: 'purchase-history', account: 'client', emptyAccount: 'newClient', path: '/purchases' },
   {
     name: 'purchase-receipt',
     account: 'client',
     path: async (api) => `/purchases/${await findPurchaseId(api, (row) => row.receiptId)}`,
+  },
+  {
+    name: 'purchase-withdrawal',
+    account: createPackBuyer,
+    path: getLatestPurchasePath,
+    prepare: (page, t) => clickButton(page, t('backOffice.withdrawal.title')),
+  },
+  {
+    name: 'purchase-withdrawn',
+    account: createWithdrawnBuyer,
+    path: getLatestPurchasePath,
+    isStatic: true,
+  },
+  {
+    name: 'purchase-credit-note',
+    account: createRefundedBuyer,
+    path: getLatestPurchasePath,
+    isStatic: true,
   },
   { name: 'purchase-owed', account: 'overdueClient', path: getOwedPurchasePath },
   {
