@@ -32,9 +32,7 @@ class BillingDriver:
         self.client = client
 
     async def send_request(self, method, path, body=None, *, actor=None, idempotency_key=None):
-        """Signs in first, since a session does not outlive every clock jump."""
-        token = await self.factory.create_token((actor or self.client).user)
-        headers = {"Authorization": f"Bearer {token}"}
+        headers = (actor or self.client).headers
         if idempotency_key:
             headers["Idempotency-Key"] = idempotency_key
         return await self.api.request(method, path, json=body, headers=headers)
