@@ -1,7 +1,6 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { BackHandler } from 'react-native';
 import { Screen } from '@/components/layout/Screen';
 import { FormBody } from '@/components/layout/ScrollBody';
 import { ProductCard } from '@/components/shop/ProductCard';
@@ -59,15 +58,6 @@ export function ProductEditor({ product }: { product?: ProductResponse }) {
   const offer = toProductOffer(fields, categories);
   const hasPreview = step !== 'type' && parsePriceCents(fields.price) !== null;
 
-  useEffect(() => {
-    if (stepIndex === 0) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      setStepIndex(stepIndex - 1);
-      return true;
-    });
-    return () => subscription.remove();
-  }, [stepIndex]);
-
   // Only mounted fields are validated, and each earlier step was valid when it was left.
   const validateStep = () => form.trigger(undefined, { shouldFocus: true });
 
@@ -94,7 +84,7 @@ export function ProductEditor({ product }: { product?: ProductResponse }) {
       header={
         <ScreenHeader
           title={t(product ? 'shop.editor.editTitle' : 'shop.editor.newTitle')}
-          onBack={stepIndex > 0 ? () => setStepIndex(stepIndex - 1) : goBack}
+          onBack={stepIndex > 0 ? () => setStepIndex(stepIndex - 1) : undefined}
         >
           <StepProgress
             step={stepIndex + 1}

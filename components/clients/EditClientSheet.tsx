@@ -16,7 +16,6 @@ import { ClientFields, toDetailsRequest, type ClientValues } from './ClientField
 
 type Props = { client: ClientResponse; isOpen: boolean; onClose: () => void };
 
-/** The form lives outside the sheet, so closing the sheet keeps what was typed. */
 export function EditClientSheet({ client, isOpen, onClose }: Props) {
   const { t } = useTranslation();
   const showToast = useToast();
@@ -51,7 +50,14 @@ export function EditClientSheet({ client, isOpen, onClose }: Props) {
   }
 
   return (
-    <Sheet title={t('clients.form.editTitle')} isOpen={isOpen} onClose={onClose}>
+    <Sheet
+      title={t('clients.form.editTitle')}
+      isOpen={isOpen}
+      onClose={() => {
+        form.reset();
+        onClose();
+      }}
+    >
       <ClientFields form={form} emailHint={t('clients.form.mergeHint')} onSubmit={submit} />
       <WriteButton label={t('common.actions.save')} onPress={submit} isBusy={isSubmitting} />
       <WriteButton variant="danger" label={t('clients.remove.action')} onPress={confirmRemoval} />

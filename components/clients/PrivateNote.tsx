@@ -8,7 +8,6 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Sheet } from '@/components/ui/Sheet';
-import { useDiscardPrompt } from '@/hooks/useDiscardPrompt';
 import { useFieldRules } from '@/hooks/useFieldRules';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useIdempotencyKey } from '@/hooks/useIdempotencyKey';
@@ -17,7 +16,6 @@ import { useSaveClientNoteMutation, type ClientResponse } from '@/services/api/g
 
 const MAX_NOTE_LENGTH = 2000;
 
-/** The form lives outside the sheet, so closing the sheet keeps what was typed. */
 export function PrivateNote({ client }: { client: ClientResponse }) {
   const { t } = useTranslation();
   const showToast = useToast();
@@ -26,7 +24,6 @@ export function PrivateNote({ client }: { client: ClientResponse }) {
   const [saveNote] = useSaveClientNoteMutation();
   const [isOpen, setIsOpen] = useState(false);
   const form = useForm({ values: { note: client.note } });
-  useDiscardPrompt(form.formState.isDirty);
 
   const [submit] = useFormSubmit(form, async (values) => {
     const { note } = await sendWithKey(values.note, (key) =>
@@ -55,7 +52,10 @@ export function PrivateNote({ client }: { client: ClientResponse }) {
         title={t('clients.note.title')}
         subtitle={t('clients.note.hint')}
         isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
+        onClose={() => {
+          form.reset();
+          setIsOpen(false);
+        }}
       >
         <FormTextField
           form={form}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
+import { useColors } from '@/hooks/useColors';
 import type { DateTimePickerProps } from '@/services/adapters/types';
 
 // The picker runs in UTC, which has no daylight saving gaps, so it edits plain wall-clock values.
@@ -23,12 +24,14 @@ function getPickerOptions({ mode, value, minimumDay, maximumDay, onChange }: Dat
 
 function IosPicker(props: DateTimePickerProps) {
   const { t, i18n } = useTranslation();
+  const colors = useColors();
   return (
     <Sheet title={props.label} isOpen={props.isOpen} onClose={props.onClose} hasWheel>
       <View className="items-center">
         <SystemPicker
           {...getPickerOptions(props)}
           display={props.mode === 'date' ? 'inline' : 'spinner'}
+          accentColor={colors.brandText}
           locale={i18n.language}
         />
       </View>

@@ -11,6 +11,7 @@ export function ScrollBody({ children }: { children: ReactNode }) {
     <ScrollView
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       contentContainerStyle={{ ...padding, gap: spacing.cardGap, flexGrow: 1 }}
     >
       {children}

@@ -51,7 +51,7 @@ export function Button({ label, variant = 'primary', size = 'regular', ...props 
         disabled={props.isDisabled || isBusy}
         hitSlop={isSmall ? 4 : 0}
         onPress={() => runAction()}
-        className={`items-center justify-center rounded-full py-1 active:opacity-70 ${padding} ${isSmall ? 'min-h-[38px]' : 'min-h-[52px]'}`}
+        className={`min-w-[36px] items-center justify-center rounded-full py-1 active:opacity-70 ${padding} ${isSmall ? 'min-h-[38px]' : 'min-h-[52px]'}`}
         style={{
           backgroundColor: background && colors[background],
           borderColor: border && colors[border],

@@ -1,6 +1,7 @@
-import { useCallback, useState, type ReactNode } from 'react';
+import { usePathname } from 'expo-router';
+import { useCallback, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, View } from 'react-native';
+import { Keyboard, Modal, ScrollView, View } from 'react-native';
 import { ConfirmContext, type Confirm, type ConfirmOptions } from '@/hooks/useConfirm';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -9,15 +10,21 @@ type Question = ConfirmOptions & { resolve: (isConfirmed: boolean) => void };
 
 export function ConfirmDialogProvider({ children }: { children: ReactNode }) {
   const [question, setQuestion] = useState<Question | null>(null);
-  const confirm = useCallback<Confirm>(
-    (options) => new Promise((resolve) => setQuestion({ ...options, resolve })),
-    [],
-  );
+  const confirm = useCallback<Confirm>((options) => {
+    // On iOS the keyboard stays above a modal, and would cover its buttons.
+    Keyboard.dismiss();
+    return new Promise((resolve) => setQuestion({ ...options, resolve }));
+  }, []);
 
   function answerQuestion(isConfirmed: boolean) {
     question?.resolve(isConfirmed);
     setQuestion(null);
   }
+
+  // A link or an expired session can replace the screen that asked the question.
+  const pathname = usePathname();
+  const cancelQuestion = useEffectEvent(() => answerQuestion(false));
+  useEffect(() => () => cancelQuestion(), [pathname]);
 
   return (
     <ConfirmContext value={confirm}>
@@ -35,10 +42,15 @@ function ConfirmDialog({ options, onAnswer }: DialogProps) {
     <Modal
       transparent
       statusBarTranslucent
+      navigationBarTranslucent
       animationType="fade"
       onRequestClose={() => onAnswer(false)}
     >
-      <View aria-modal className="flex-1 items-center justify-center bg-scrim px-6 py-16">
+      <View
+        aria-modal
+        onAccessibilityEscape={() => onAnswer(false)}
+        className="flex-1 items-center justify-center bg-scrim px-6 py-16"
+      >
         <View className="max-h-full w-full max-w-[400px] rounded-sheet bg-background">
           <ScrollView contentContainerClassName="gap-2.5 p-6">
             <AppText role="heading" variant="heading">

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBackPress } from '@/hooks/useBackPress';
 import { goBack } from '@/utils/navigation';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -20,13 +21,15 @@ function HeaderSurface({ children, hasContent }: { children: ReactNode; hasConte
 type ScreenHeaderProps = {
   title?: string;
   action?: ReactNode;
+  /** Replaces leaving the screen, for the header's button and for Android's back action. */
   onBack?: () => void;
   children?: ReactNode;
 };
 
 /** The header of a pushed screen. */
-export function ScreenHeader({ title, action, onBack = goBack, children }: ScreenHeaderProps) {
+export function ScreenHeader({ title, action, onBack, children }: ScreenHeaderProps) {
   const { t } = useTranslation();
+  useBackPress(onBack);
   return (
     <HeaderSurface hasContent={Boolean(children)}>
       <View className="-mx-2 flex-row items-center">
@@ -34,7 +37,7 @@ export function ScreenHeader({ title, action, onBack = goBack, children }: Scree
           icon="chevron-left"
           size={26}
           label={t('common.actions.back')}
-          onPress={onBack}
+          onPress={onBack ?? goBack}
         />
         <View className="flex-1">
           {title ? (

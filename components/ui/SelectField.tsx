@@ -34,7 +34,8 @@ export function SelectField<Value extends string | number>(props: Props<Value>) 
       onValueChange={(_, index) => onChange(listedOptions[index]?.value ?? value)}
       itemStyle={{ color: colors.text }}
       // Android opens its dialog only from the picker itself, which invisibly covers the field.
-      style={!isWheel && [StyleSheet.absoluteFill, { opacity: 0 }]}
+      // TalkBack skips a view whose opacity is 0.
+      style={!isWheel && [StyleSheet.absoluteFill, { opacity: 0.01 }]}
     >
       {listedOptions.map((option) => (
         <Picker.Item key={option.value} value={option.value} label={option.label} />

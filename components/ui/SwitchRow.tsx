@@ -25,6 +25,7 @@ export function SwitchRow({ value, onChange, isDisabled, ...row }: Props) {
           disabled={isDisabled}
           onValueChange={(nextValue) => void onChange(nextValue)}
           trackColor={{ true: colors.success, false: colors.fieldBorder }}
+          ios_backgroundColor={colors.fieldBorder}
           thumbColor={colors.white}
         />
       }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { fontFamilies, MAX_FONT_SCALE } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
+import { useSheetField } from '@/hooks/useSheetField';
 import { AppText } from './AppText';
 import { FieldFrame, getFieldBoxClassName, type FieldFrameProps } from './FieldFrame';
 import { IconButton } from './IconButton';
@@ -27,6 +28,7 @@ export function BareTextInput({ style, ...props }: TextInputProps & { ref?: Ref<
 export function TextField(props: TextFieldProps) {
   const { label, error, hint, className, prefix, trailing, secureTextEntry, ...input } = props;
   const { t } = useTranslation();
+  const reportFocusToSheet = useSheetField(input);
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
 
@@ -40,11 +42,13 @@ export function TextField(props: TextFieldProps) {
         ) : null}
         <BareTextInput
           aria-label={label}
+          accessibilityHint={error || hint}
           secureTextEntry={secureTextEntry && !isRevealed}
           style={input.multiline && { minHeight: 96, textAlignVertical: 'top' }}
           {...input}
           onFocus={(event) => {
             setIsFocused(true);
+            reportFocusToSheet?.(event);
             input.onFocus?.(event);
           }}
           onBlur={(event) => {

@@ -126,6 +126,18 @@ export const screenCases: ScreenCase[] = [
     prepare: (page, t) => pressButton(page, t('clients.note.title')),
   },
   {
+    name: 'sheet-discard',
+    ...sheetCase,
+    prepare: async (page, t) => {
+      await pressButton(page, t('clients.note.title'));
+      await page.getByLabel(t('clients.note.label'), { exact: true }).click();
+      await page.keyboard.type(' Prefers mornings.');
+      // The backdrop.
+      await page.mouse.click(10, 10);
+      await page.getByText(t('common.discard.title')).waitFor();
+    },
+  },
+  {
     name: 'sheet-give',
     ...sheetCase,
     prepare: (page, t) => pressButton(page, t('clients.balances.give')),
