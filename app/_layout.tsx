@@ -1,5 +1,5 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { Stack } from 'expo-router';
+import { Stack, ThemeProvider } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useLayoutEffect } from 'react';
@@ -10,13 +10,13 @@ import { ToastProvider } from '@/components/ui/Toast';
 import { useAdapters } from '@/hooks/useAdapters';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useConnectionMonitor } from '@/hooks/useConnectionMonitor';
-import { useStackOptions } from '@/hooks/useStackOptions';
+import { useNavigationTheme } from '@/hooks/useNavigationTheme';
 import { getDeviceLanguage, setLanguage } from '@/translation/i18n';
 
 export default function RootLayout() {
   const { Overlay } = useAdapters();
   const user = useAppSelector((state) => state.session.user);
-  const stackOptions = useStackOptions();
+  const navigationTheme = useNavigationTheme();
   useConnectionMonitor();
   useLayoutEffect(() => setLanguage(user?.locale ?? getDeviceLanguage()), [user?.locale]);
   useEffect(() => hideSplashScreen(), []);
@@ -28,15 +28,17 @@ export default function RootLayout() {
           <ConfirmDialogProvider>
             <BottomSheetModalProvider>
               <StatusBar style="auto" />
-              <Stack screenOptions={stackOptions}>
-                <Stack.Screen name="index" />
-                <Stack.Protected guard={user !== null}>
-                  <Stack.Screen name="(app)" options={{ animation: 'fade' }} />
-                </Stack.Protected>
-                <Stack.Protected guard={user === null}>
-                  <Stack.Screen name="(auth)" options={{ animation: 'fade' }} />
-                </Stack.Protected>
-              </Stack>
+              <ThemeProvider value={navigationTheme}>
+                <Stack screenOptions={{ headerShown: false }}>
+                  <Stack.Screen name="index" />
+                  <Stack.Protected guard={user !== null}>
+                    <Stack.Screen name="(app)" options={{ animation: 'fade' }} />
+                  </Stack.Protected>
+                  <Stack.Protected guard={user === null}>
+                    <Stack.Screen name="(auth)" options={{ animation: 'fade' }} />
+                  </Stack.Protected>
+                </Stack>
+              </ThemeProvider>
               {Overlay && <Overlay />}
             </BottomSheetModalProvider>
           </ConfirmDialogProvider>

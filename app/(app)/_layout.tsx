@@ -4,11 +4,9 @@ import { useMemo } from 'react';
 import { BackgroundSync } from '@/components/shell/BackgroundSync';
 import { AccountContext } from '@/hooks/useAccount';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { useStackOptions } from '@/hooks/useStackOptions';
 
 export default function SignedInLayout() {
   const { user, studios, selectedStudioId } = useAppSelector((state) => state.session);
-  const stackOptions = useStackOptions();
   const studio = studios.find(({ id }) => id === selectedStudioId) ?? studios[0];
   const account = useMemo(() => user && { user, studios, studio }, [user, studios, studio]);
   if (!account) return null;
@@ -21,7 +19,7 @@ export default function SignedInLayout() {
         <Stack
           // A native modal would cover sheets and toasts, so a modal only slides in like one.
           screenOptions={({ route }) => ({
-            ...stackOptions,
+            headerShown: false,
             animation: route.name.startsWith('(modals)') ? 'slide_from_bottom' : 'default',
           })}
           screenLayout={({ route, children }) =>
