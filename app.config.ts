@@ -2,6 +2,7 @@ import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 import { darkColors, lightColors } from './constants/theme';
 import { version } from './package.json';
+import nativeTexts from './translation/native/en.json';
 
 const VARIANTS = {
   development: { name: 'Rondo Dev', applicationId: 'app.rondo.mobile.dev' },
@@ -33,11 +34,28 @@ export default function createConfig(): ExpoConfig {
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
     icon: './assets/images/icon.png',
-    ios: { bundleIdentifier: applicationId, config: { usesNonExemptEncryption: false } },
+    ios: {
+      bundleIdentifier: applicationId,
+      config: { usesNonExemptEncryption: false },
+      infoPlist: {
+        NSAppTransportSecurity: {
+          NSAllowsArbitraryLoads: false,
+          NSAllowsLocalNetworking: variantName === 'development',
+        },
+      },
+    },
     android: {
       package: applicationId,
       // The cache holds personal data, and the server is its only backup.
       allowBackup: false,
+      // Without this permission, Android 12 and later may deliver a reminder up to an hour late.
+      permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+      // The system's pickers need no storage permission, and no window is drawn over other apps.
+      blockedPermissions: [
+        'android.permission.READ_EXTERNAL_STORAGE',
+        'android.permission.WRITE_EXTERNAL_STORAGE',
+        'android.permission.SYSTEM_ALERT_WINDOW',
+      ],
       adaptiveIcon: {
         foregroundImage: './assets/images/adaptive-icon.png',
         monochromeImage: './assets/images/adaptive-icon.png',
@@ -51,7 +69,14 @@ export default function createConfig(): ExpoConfig {
       'expo-router',
       ['expo-secure-store', { faceIDPermission: false }],
       ['expo-localization', { supportedLocales: LANGUAGES }],
-      ['expo-image-picker', { cameraPermission: false, microphonePermission: false }],
+      [
+        'expo-image-picker',
+        {
+          photosPermission: nativeTexts.ios.NSPhotoLibraryUsageDescription,
+          cameraPermission: false,
+          microphonePermission: false,
+        },
+      ],
       [
         'expo-notifications',
         { icon: './assets/images/notification-icon.png', color: lightColors.brand },
