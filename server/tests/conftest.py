@@ -12,6 +12,8 @@ from rondo.models.base import Base
 from tests.support.clock import FrozenClock
 from tests.support.factory import Factory
 
+pytest_plugins = ["tests.support.studio_fixtures"]
+
 # Monday, 09:00 in Europe/Paris.
 TEST_NOW = datetime(2027, 1, 11, 8, tzinfo=UTC)
 

@@ -1,45 +1,17 @@
 """Each test has a Redis server of its own, which it may stop."""
 
-import asyncio
-from contextlib import suppress
-
 import httpx
 import pytest
 
 from rondo.main import create_app
 from rondo.services.announcements import announce_spots
-from tests.support.processes import find_free_port, wait_until
+from tests.support.servers import RedisServer
 from tests.support.sockets import (
     open_authenticated_socket,
     receive_message,
     serve_app,
     wait_for_redis_subscribers,
 )
-
-
-class RedisServer:
-    def __init__(self, directory):
-        self.port = find_free_port()
-        self._directory = directory
-
-    async def start(self):
-        options = ["--bind", "127.0.0.1", "--port", str(self.port), "--save", ""]
-        self._process = await asyncio.create_subprocess_exec(
-            "redis-server", *options, cwd=self._directory
-        )
-        await wait_until(self._is_listening)
-
-    async def stop(self):
-        with suppress(ProcessLookupError):
-            self._process.kill()
-        await self._process.wait()
-
-    async def _is_listening(self):
-        with suppress(ConnectionRefusedError):
-            _, writer = await asyncio.open_connection("127.0.0.1", self.port)
-            writer.close()
-            return True
-        return False
 
 
 @pytest.fixture
@@ -52,9 +24,8 @@ async def redis_server(tmp_path):
 
 @pytest.fixture
 def app(context, redis_server):
-    redis_url = f"redis://127.0.0.1:{redis_server.port}"
     return create_app(
-        context.settings.model_copy(update={"redis_url": redis_url}), context.adapters
+        context.settings.model_copy(update={"redis_url": redis_server.url}), context.adapters
     )
 
 

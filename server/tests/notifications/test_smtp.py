@@ -1,11 +1,8 @@
 """Sends through a real SMTP server on the loopback interface."""
 
-import email.policy
-from contextlib import contextmanager
 from dataclasses import replace
 
 import pytest
-from aiosmtpd.controller import Controller
 
 from dev.jobs import run_due_jobs
 from rondo.adapters.mailer import Email, MailDeliveryError, RecipientRefusedError
@@ -13,35 +10,9 @@ from rondo.adapters.smtp_mailer import SmtpMailer, SmtpSettings
 from rondo.models.users import Locale
 from tests.support.notifications import send_notification
 from tests.support.processes import find_free_port
+from tests.support.servers import run_smtp_server
 
 EMAIL = Email("camille@example.com", "Class moved", "Text", "<p>HTML</p>")
-
-
-class RecordingHandler:
-    def __init__(self, recipient_reply):
-        self.recipient_reply = recipient_reply
-        self.messages = []
-
-    async def handle_RCPT(self, server, session, envelope, address, options):  # noqa: N802
-        envelope.rcpt_tos.append(address)
-        return self.recipient_reply
-
-    async def handle_DATA(self, server, session, envelope):  # noqa: N802
-        self.messages.append(
-            email.message_from_bytes(envelope.content, policy=email.policy.default)
-        )
-        return "250 OK"
-
-
-@contextmanager
-def run_smtp_server(port, recipient_reply="250 OK", **options):
-    handler = RecordingHandler(recipient_reply)
-    controller = Controller(handler, hostname="127.0.0.1", port=port, ready_timeout=30, **options)
-    controller.start()
-    try:
-        yield handler.messages
-    finally:
-        controller.stop()
 
 
 @pytest.fixture
