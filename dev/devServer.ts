@@ -19,7 +19,9 @@ export function getDevNow(): Date {
 }
 
 export async function syncDevClock() {
-  const { now } = await (await fetch(`${devApiUrl}/dev/state`)).json();
+  const response = await fetch(`${devApiUrl}/dev/state`);
+  if (!response.ok) throw new Error(`GET /dev/state returned ${response.status}`);
+  const { now } = await response.json();
   clockOffsetMs = Date.parse(now) - Date.now();
 }
 

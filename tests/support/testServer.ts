@@ -2,7 +2,7 @@
 import { createApiClient, startApiServer, type ApiServer } from './apiServer';
 
 /** Monday, 09:00 in Europe/Paris. Every test starts at this time. */
-export const TEST_NOW = '2027-01-11T08:00:00Z';
+const TEST_NOW = '2027-01-11T08:00:00Z';
 
 let server: ApiServer;
 let clockOffsetMs = 0;
