@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -9,12 +10,16 @@ export default function NotFoundScreen() {
   const { t } = useTranslation();
   return (
     <Screen header={<ScreenHeader />}>
-      <EmptyState
-        icon="compass"
-        title={t('common.notFound.title')}
-        message={t('common.notFound.message')}
-        action={<Button label={t('common.notFound.action')} onPress={() => router.replace('/')} />}
-      />
+      <ScrollView contentContainerClassName="grow px-5">
+        <EmptyState
+          icon="compass"
+          title={t('common.notFound.title')}
+          message={t('common.notFound.message')}
+          action={
+            <Button label={t('common.notFound.action')} onPress={() => router.replace('/')} />
+          }
+        />
+      </ScrollView>
     </Screen>
   );
 }

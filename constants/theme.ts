@@ -7,6 +7,8 @@ export const lightColors = {
   brandText: '#9A4A08',
   brandSoft: '#F5E3CF',
   header: '#FFAB66',
+  // The Welcome screen's header, which has cards on it.
+  hero: '#FFAB66',
   headerMuted: '#5A3516',
   headerControl: '#FFC99B',
   // The selected day, tab or segment on the header.
@@ -44,6 +46,7 @@ export const darkColors: Palette = {
   brandText: '#FFAB66',
   brandSoft: '#3A2A1B',
   header: '#241E19',
+  hero: '#4A2F18',
   headerMuted: '#B3A89D',
   headerControl: '#372F28',
   headerActive: '#FFAB66',

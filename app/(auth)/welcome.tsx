@@ -9,12 +9,14 @@ import { Button } from '@/components/ui/Button';
 import { RingLogo } from '@/components/ui/RingLogo';
 import { useStudioPreview } from '@/hooks/accounts/useStudioPreview';
 import { useAppSelector } from '@/hooks/useAppStore';
+import { useColors } from '@/hooks/useColors';
 
 const MIN_DISPLAY_TEXT_WIDTH = 360;
 
 export default function WelcomeScreen() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const colors = useColors();
   const { width } = useWindowDimensions();
   const pendingJoinCode = useAppSelector((state) => state.session.pendingJoinCode);
   const invitingStudio = useStudioPreview(pendingJoinCode).currentData;
@@ -22,8 +24,8 @@ export default function WelcomeScreen() {
   return (
     <View className="flex-1 bg-background">
       <View
-        className="flex-1 overflow-hidden rounded-b-sheet bg-header"
-        style={{ paddingTop: insets.top }}
+        className="flex-1 overflow-hidden rounded-b-sheet"
+        style={{ paddingTop: insets.top, backgroundColor: colors.hero }}
       >
         <ScrollView contentContainerClassName="grow justify-between gap-6 px-6 py-6">
           <View className="flex-row items-center gap-2.5">

@@ -32,6 +32,7 @@ export function JoinStudioForm(props: { header: ReactNode; initialCode: string }
   const preview = useStudioPreview(joinCode);
   const isUnknownCode = !preview.isFetching && getErrorCode(preview.error) === 'not_found';
   const studio = isUnknownCode ? undefined : preview.currentData;
+  const needsCode = preview.isUninitialized || isUnknownCode;
   const isMember = studios.some(({ id }) => id === studio?.id);
 
   // The keyboard would cover the studio that the user is asked to confirm.
@@ -58,7 +59,7 @@ export function JoinStudioForm(props: { header: ReactNode; initialCode: string }
       footer={
         <WriteButton
           label={t(isMember ? 'accounts.join.open' : 'accounts.join.submit')}
-          hint={t(studio ? 'accounts.join.sharingNote' : 'accounts.join.needsCode')}
+          hint={t(needsCode ? 'accounts.join.needsCode' : 'accounts.join.sharingNote')}
           isDisabled={!studio}
           onPress={joinAndOpenStudio}
         />
@@ -78,7 +79,7 @@ export function JoinStudioForm(props: { header: ReactNode; initialCode: string }
             textContentType: 'none',
           }}
         />
-        {preview.isUninitialized || isUnknownCode ? (
+        {needsCode ? (
           <>
             <Button
               variant="secondary"

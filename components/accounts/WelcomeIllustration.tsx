@@ -5,7 +5,7 @@ import { CreditMeter } from '@/components/ui/CreditMeter';
 import { StatusBadge } from '@/components/ui/StatusBadge';
 import { cardShadow, categoryColors } from '@/constants/theme';
 
-const CARD = 'rounded-card border border-divider bg-surface p-3.5';
+const CARD = 'rounded-card bg-surface p-3.5';
 
 /** Two tilted cards that show what the app does. */
 export function WelcomeIllustration() {
@@ -13,7 +13,7 @@ export function WelcomeIllustration() {
   return (
     <View aria-hidden>
       <View
-        className={`${CARD} flex-row items-center gap-2`}
+        className={`${CARD} flex-row items-center gap-2.5`}
         style={[cardShadow, { transform: [{ rotate: '-3deg' }] }]}
       >
         <View>

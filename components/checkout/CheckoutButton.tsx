@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { WriteButton } from '@/components/form/WriteButton';
+import { Button } from '@/components/ui/Button';
 import type { Checkout } from '@/hooks/shop/useCheckout';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { BillingPeriod } from '@/services/api/generated';
+import { goToTab } from '@/utils/tabNavigation';
 
 type Props = { checkout: Checkout; billingPeriod: BillingPeriod | null };
 
@@ -12,6 +14,11 @@ export function CheckoutButton({ checkout, billingPeriod }: Props) {
   const { amountCents, method, selection } = checkout;
   const isFree = amountCents === 0;
   const isMethodMissing = !isFree && !method;
+  const offeredKinds = selection.query.currentData?.offeredKinds;
+
+  if (isMethodMissing && offeredKinds?.length === 0) {
+    return <Button label={t('shop.store.openSchedule')} onPress={() => goToTab('/schedule')} />;
+  }
 
   function getLabel() {
     if (isFree) return t('shop.checkout.getFree');
@@ -20,13 +27,7 @@ export function CheckoutButton({ checkout, billingPeriod }: Props) {
   }
 
   function getHint() {
-    if (isMethodMissing) {
-      const offeredKinds = selection.query.currentData?.offeredKinds;
-      if (!offeredKinds) return undefined;
-      return offeredKinds.length > 0
-        ? t('shop.errors.payment_method_required')
-        : t('shop.methods.noneOffered.title');
-    }
+    if (isMethodMissing) return offeredKinds && t('shop.errors.payment_method_required');
     if (billingPeriod) return t(`shop.checkout.renews.${billingPeriod}`);
     return method?.kind === 'sepa' ? t('shop.checkout.sepaHint') : undefined;
   }

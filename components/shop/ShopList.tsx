@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { ClosedStudioState } from '@/components/accounts/ClosedStudioState';
 import { ListBody } from '@/components/layout/ListBody';
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
@@ -18,7 +19,7 @@ type Props = { products: ProductResponse[]; eventId?: string };
 /** With `eventId`, lists only the products that are valid for that class. */
 export function ShopList({ products, eventId }: Props) {
   const { t } = useTranslation();
-  const { coachName } = useStudio();
+  const { coachName, isClosed } = useStudio();
   const intendedClass = useIntendedClass(eventId);
   const listedProducts = products.filter(
     ({ categoryIds }) =>
@@ -33,17 +34,21 @@ export function ShopList({ products, eventId }: Props) {
       getItemType={(item) => typeof item}
       header={intendedClass && <ClassFilter title={intendedClass.title} />}
       empty={
-        <EmptyState
-          icon="shopping-bag"
-          title={t(intendedClass ? 'shop.store.emptyForClass' : 'shop.store.empty')}
-          message={t('shop.store.emptyMessage', { coachName })}
-          action={
-            <Button
-              label={t('shop.store.openSchedule')}
-              onPress={() => router.navigate('/schedule')}
-            />
-          }
-        />
+        isClosed ? (
+          <ClosedStudioState />
+        ) : (
+          <EmptyState
+            icon="shopping-bag"
+            title={t(intendedClass ? 'shop.store.emptyForClass' : 'shop.store.empty')}
+            message={t('shop.store.emptyMessage', { coachName })}
+            action={
+              <Button
+                label={t('shop.store.openSchedule')}
+                onPress={() => router.navigate('/schedule')}
+              />
+            }
+          />
+        )
       }
       renderItem={({ item }) =>
         typeof item === 'string' ? (

@@ -69,5 +69,6 @@ export const screenCases: ScreenCase[] = [
       page.getByRole('button', { name: t('accounts.settings.timezone') }).click(),
   },
   { name: 'share-studio', account: 'coach', path: '/share-studio', isStatic: true },
+  { name: 'not-found', account: 'client', path: '/no-such-page', isStatic: true },
   { name: 'first-run-checklist', account: 'newCoach', path: '/planning', isStatic: true },
 ];
