@@ -1,28 +1,18 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { ChoiceCard } from '@/components/ui/ChoiceCard';
-import { IconTile } from '@/components/ui/IconTile';
+import { SelectField } from '@/components/ui/SelectField';
 import type { Role } from '@/services/api/generated';
 
-const ROLES = [
-  { role: 'client', icon: 'calendar' },
-  { role: 'coach', icon: 'clipboard' },
-] as const;
+const ROLES = ['client', 'coach'] as const;
 
 export function RoleChoice({ value, onChange }: { value: Role; onChange: (role: Role) => void }) {
   const { t } = useTranslation();
   return (
-    <View role="radiogroup" className="gap-2">
-      {ROLES.map(({ role, icon }) => (
-        <ChoiceCard
-          key={role}
-          leading={<IconTile icon={icon} />}
-          title={t(`accounts.signUp.${role}`)}
-          subtitle={t(`accounts.signUp.${role}Hint`)}
-          isSelected={role === value}
-          onPress={() => onChange(role)}
-        />
-      ))}
-    </View>
+    <SelectField
+      label={t('accounts.signUp.role')}
+      hint={t(`accounts.signUp.${value}Hint`)}
+      options={ROLES.map((role) => ({ value: role, label: t(`accounts.signUp.${role}`) }))}
+      value={value}
+      onChange={onChange}
+    />
   );
 }

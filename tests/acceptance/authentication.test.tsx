@@ -10,7 +10,7 @@ import {
   createEvent,
   PASSWORD,
 } from '../support/factories';
-import { press, typeText } from '../support/gestures';
+import { press, selectOption, typeText } from '../support/gestures';
 import { getApiUrl, listEmails } from '../support/testServer';
 
 async function submitSignUp(email = `${randomUUID()}@example.com`) {
@@ -38,7 +38,7 @@ describe('signing up', () => {
   test('a coach lands on Planning with the first-run checklist', async () => {
     await launchApp();
     await press('Create an account');
-    await press(/I’m a coach/, 'radio');
+    await selectOption('Client or coach', 'I’m a coach');
     await typeText('Studio name', 'Studio Alma');
     await submitSignUp();
 

@@ -8,7 +8,7 @@ import {
   PASSWORD,
   type Coach,
 } from '../support/factories';
-import { pickDateTime, press, toggleSwitch, typeText } from '../support/gestures';
+import { pickDateTime, press, toggleSwitch, selectOption, typeText } from '../support/gestures';
 
 const WEEKLY_UNTIL_FEBRUARY = { weekdays: [1], lastDay: '2027-02-01' };
 
@@ -30,9 +30,9 @@ async function listCategoryNames() {
   return (await coach.api.get('/categories')).items.map((category: any) => category.name);
 }
 
-async function signUp(role: RegExp, name: string, email: string) {
+async function signUp(role: string, name: string, email: string) {
   await press('Create an account');
-  await press(role, 'radio');
+  await selectOption('Client or coach', role);
   await typeText('Name', name);
   await typeText('E-mail', email);
   await typeText('Password', PASSWORD);
@@ -41,7 +41,7 @@ async function signUp(role: RegExp, name: string, email: string) {
 
 test('acceptance check 1: a new coach’s class appears in Planning and in a new client’s Schedule', async () => {
   await launchApp();
-  await signUp(/I’m a coach/, 'Nora Weber', 'nora@example.com');
+  await signUp('I’m a coach', 'Nora Weber', 'nora@example.com');
   await press('New class');
   await press('New category');
   await typeText('Name', 'Yoga');
@@ -58,7 +58,7 @@ test('acceptance check 1: a new coach’s class appears in Planning and in a new
   const joinCode = (await screen.findByText(/^Code \w{6}$/)).props.children.slice(-6);
   await press('Sign out');
   await press('Sign out');
-  await signUp(/I take classes/, 'Tom Klein', 'tom@example.com');
+  await signUp('I take classes', 'Tom Klein', 'tom@example.com');
   await typeText('Studio code', joinCode);
   await press('Join studio');
 

@@ -11,7 +11,7 @@ let preview: Preview;
 let coachPhone: Page;
 let clientPhone: Page;
 
-function press(page: Page, name: Name, role: 'button' | 'radio' | 'tab' = 'button') {
+function press(page: Page, name: Name, role: 'button' | 'tab' = 'button') {
   return page.getByRole(role, { name, exact: true }).last().click();
 }
 
@@ -24,11 +24,11 @@ function readText(page: Page, text: Name) {
   return page.getByText(text).filter({ visible: true }).last().innerText();
 }
 
-async function signUp(role: RegExp, name: string, email: string) {
+async function signUp(role: string, name: string, email: string) {
   const page = await preview.openPhone();
   await page.goto('/');
   await press(page, 'Create an account');
-  await press(page, role, 'radio');
+  await page.getByRole('combobox', { name: 'Client or coach' }).selectOption({ label: role });
   await typeText(page, 'Name', name);
   await typeText(page, 'E-mail', email);
   await typeText(page, 'Password', 'correct horse battery');
@@ -43,7 +43,7 @@ before(async () => {
 after(() => preview.stop());
 
 test('a coach signs up and publishes a class', async () => {
-  coachPhone = await signUp(/I’m a coach/, 'Nora Weber', 'nora@example.com');
+  coachPhone = await signUp('I’m a coach', 'Nora Weber', 'nora@example.com');
   await press(coachPhone, 'New class');
   await press(coachPhone, 'New category');
   await typeText(coachPhone, 'Name', 'Yoga');
@@ -76,7 +76,7 @@ test('a client joins with the code and sees the class', async () => {
   await press(coachPhone, 'Profile');
   const joinCode = (await readText(coachPhone, /^Code \w{6}$/)).slice(-6);
   await press(coachPhone, 'Back');
-  clientPhone = await signUp(/I take classes/, 'Tom Klein', 'tom@example.com');
+  clientPhone = await signUp('I take classes', 'Tom Klein', 'tom@example.com');
   await typeText(clientPhone, 'Studio code', joinCode);
   await press(clientPhone, 'Join studio');
 

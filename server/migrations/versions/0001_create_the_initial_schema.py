@@ -409,7 +409,6 @@ def upgrade() -> None:
         sa.Column("collection_date", sa.Date(), nullable=False),
         sa.Column("debit_count", sa.Integer(), nullable=False),
         sa.Column("total_cents", sa.BigInteger(), nullable=False),
-        sa.Column("idempotency_key", sa.Text(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("settles_at", sa.DateTime(timezone=True), nullable=True),
@@ -418,9 +417,6 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_sepa_batches")),
         sa.UniqueConstraint("reference", name=op.f("uq_sepa_batches_reference")),
-        sa.UniqueConstraint(
-            "studio_id", "idempotency_key", name=op.f("uq_sepa_batches_studio_id_idempotency_key")
-        ),
     )
     op.create_index(
         op.f("ix_sepa_batches_studio_id_created_at"),
@@ -660,7 +656,6 @@ def upgrade() -> None:
         sa.Column("series_id", sa.Uuid(), nullable=True),
         sa.Column("occurrence_date", sa.Date(), nullable=True),
         sa.Column("overridden_fields", postgresql.ARRAY(sa.Text()), nullable=False),
-        sa.Column("idempotency_key", sa.Text(), nullable=True),
         sa.Column("category_id", sa.Uuid(), nullable=False),
         sa.Column("title", sa.Text(), nullable=False),
         sa.Column("description", sa.Text(), nullable=False),
@@ -694,13 +689,6 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_events_studio_id_start_at"), "events", ["studio_id", "start_at"], unique=False
-    )
-    op.create_index(
-        "uq_events_idempotency_key",
-        "events",
-        ["studio_id", "idempotency_key"],
-        unique=True,
-        postgresql_where=sa.text("idempotency_key IS NOT NULL"),
     )
     op.create_table(
         "purchases",
@@ -1399,11 +1387,6 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_purchases_membership_id_created_at"), table_name="purchases")
     op.drop_table("purchases")
-    op.drop_index(
-        "uq_events_idempotency_key",
-        table_name="events",
-        postgresql_where=sa.text("idempotency_key IS NOT NULL"),
-    )
     op.drop_index(op.f("ix_events_studio_id_start_at"), table_name="events")
     op.drop_index(op.f("ix_events_category_id_start_at"), table_name="events")
     op.drop_table("events")

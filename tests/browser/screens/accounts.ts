@@ -20,7 +20,7 @@ export const screenCases: ScreenCase[] = [
     name: 'sign-up-coach-errors',
     path: '/sign-up',
     async prepare(page, t) {
-      await page.getByRole('radio', { name: t('accounts.signUp.coach') }).click();
+      await page.getByRole('combobox', { name: t('accounts.signUp.role') }).selectOption('coach');
       await page.getByRole('button', { name: t('accounts.signUp.submit') }).click();
     },
   },
