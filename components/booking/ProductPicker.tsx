@@ -78,7 +78,8 @@ function ProductOffer({ event, options, onClose }: Props) {
 
   function openOverduePayment() {
     onClose();
-    if (overdue?.subscriptionId) router.push(`/subscriptions/${overdue.subscriptionId}`);
+    if (overdue?.subscriptionId)
+      router.push(`/pay-subscription?subscriptionId=${overdue.subscriptionId}`);
     else router.push(`/purchases/${overdue?.purchaseId}`);
   }
 

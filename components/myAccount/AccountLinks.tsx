@@ -8,20 +8,23 @@ import { useStudio } from '@/hooks/useAccount';
 import { useListMySubscriptionsQuery, useListPaymentMethodsQuery } from '@/services/api/generated';
 import { hasEnded } from '@/utils/subscriptions';
 
-export function AccountLinks({ upcomingCount }: { upcomingCount: number }) {
+type Props = { upcomingCount: number; hasMoreUpcoming: boolean };
+
+export function AccountLinks({ upcomingCount, hasMoreUpcoming }: Props) {
   const { t } = useTranslation();
   const studioId = useStudio().id;
   const subscriptions = useListMySubscriptionsQuery({ studioId }).currentData?.items;
   const methods = useListPaymentMethodsQuery({ studioId }).currentData?.items;
   const liveSubscription = subscriptions?.find((subscription) => !hasEnded(subscription));
   const defaultMethod = methods?.find(({ isDefault }) => isDefault);
+  const total = `${upcomingCount}${hasMoreUpcoming ? '+' : ''}`;
 
   return (
     <RowGroup>
       <ListRow
         icon="calendar"
         title={t('booking.bookings.title')}
-        subtitle={upcomingCount > 0 && t('booking.account.upcomingCount', { total: upcomingCount })}
+        subtitle={upcomingCount > 0 && t('booking.account.upcomingCount', { total })}
         onPress={() => router.push('/bookings')}
       />
       <ListRow

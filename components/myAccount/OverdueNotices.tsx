@@ -10,7 +10,8 @@ import { useListMyPurchasesQuery, useListMySubscriptionsQuery } from '@/services
 export function OverdueNotices() {
   const studioId = useStudio().id;
   const subscriptions = useListMySubscriptionsQuery({ studioId }).currentData?.items ?? [];
-  const purchases = useListMyPurchasesQuery({ studioId }).currentData?.items ?? [];
+  const purchases =
+    useListMyPurchasesQuery({ studioId, isOwedOnly: true }).currentData?.items ?? [];
   return (
     <>
       {subscriptions.map(({ id, name, amountOwedCents }) => (

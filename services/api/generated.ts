@@ -208,6 +208,9 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/categories`,
         method: "POST",
         body: queryArg.createCategoryRequest,
+        headers: {
+          "Idempotency-Key": queryArg["Idempotency-Key"],
+        },
       }),
     }),
     updateCategory: build.mutation<
@@ -862,6 +865,9 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/products`,
         method: "POST",
         body: queryArg.createProductRequest,
+        headers: {
+          "Idempotency-Key": queryArg["Idempotency-Key"],
+        },
       }),
     }),
     getProduct: build.query<GetProductApiResponse, GetProductApiArg>({
@@ -895,6 +901,7 @@ const injectedRtkApi = api.injectEndpoints({
       query: (queryArg) => ({
         url: `/me/purchases`,
         params: {
+          isOwedOnly: queryArg.isOwedOnly,
           studioId: queryArg.studioId,
           cursor: queryArg.cursor,
           limit: queryArg.limit,
@@ -1415,6 +1422,7 @@ export type ListCategoriesApiArg = {
 export type CreateCategoryApiResponse =
   /** status 201 Successful Response */ CategoryResponse;
 export type CreateCategoryApiArg = {
+  "Idempotency-Key"?: string;
   createCategoryRequest: CreateCategoryRequest;
 };
 export type UpdateCategoryApiResponse =
@@ -1792,6 +1800,7 @@ export type ListProductsApiArg = {
 export type CreateProductApiResponse =
   /** status 201 Successful Response */ ProductResponse;
 export type CreateProductApiArg = {
+  "Idempotency-Key"?: string;
   createProductRequest: CreateProductRequest;
 };
 export type GetProductApiResponse =
@@ -1812,6 +1821,7 @@ export type DeleteProductApiArg = {
 export type ListMyPurchasesApiResponse =
   /** status 200 Successful Response */ PagePurchaseResponse;
 export type ListMyPurchasesApiArg = {
+  isOwedOnly?: boolean;
   studioId?: string | null;
   cursor?: string | null;
   limit?: number;
@@ -2404,6 +2414,7 @@ export type RowErrorCode =
   | "credits_invalid"
   | "expiry_invalid"
   | "expiry_required"
+  | "formula_uncalculated"
   | "duplicate_row"
   | "email_shared"
   | "other_row_invalid"

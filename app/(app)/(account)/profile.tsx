@@ -34,7 +34,9 @@ export default function ProfileScreen() {
         >
           <Avatar name={user.name} photoUrl={user.photoUrl} size={64} />
           <View className="flex-1">
-            <AppText variant="subheading">{user.name}</AppText>
+            <AppText variant="subheading" numberOfLines={2}>
+              {user.name}
+            </AppText>
             <AppText variant="caption" color="textMuted" numberOfLines={1}>
               {user.email}
             </AppText>

@@ -22,9 +22,9 @@ export default function AccountScreen() {
   const studioId = useStudio().id;
   const now = useNow();
   const entitlementsQuery = useListMyEntitlementsQuery({ studioId, scope: 'current' });
-  const bookings = useListMyBookingsQuery({ studioId, scope: 'upcoming' }).currentData?.items ?? [];
+  const bookingsPage = useListMyBookingsQuery({ studioId, scope: 'upcoming' }).currentData;
   // A cached list can hold classes that have ended since.
-  const upcomingBookings = bookings.filter(({ endAt }) => !hasPassed(endAt, now));
+  const upcomingBookings = bookingsPage?.items.filter(({ endAt }) => !hasPassed(endAt, now)) ?? [];
   const [nextBooking] = upcomingBookings;
 
   return (
@@ -51,7 +51,10 @@ export default function AccountScreen() {
           {({ items }) => <Balances entitlements={items} />}
         </QueryState>
         <VerifyEmailCard />
-        <AccountLinks upcomingCount={upcomingBookings.length} />
+        <AccountLinks
+          upcomingCount={upcomingBookings.length}
+          hasMoreUpcoming={Boolean(bookingsPage?.nextCursor)}
+        />
       </ScrollBody>
     </Screen>
   );

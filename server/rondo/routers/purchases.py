@@ -1,6 +1,7 @@
+from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Query
 
 from rondo.routers.dependencies import (
     CallerDep,
@@ -19,9 +20,14 @@ router = APIRouter(tags=["purchases"])
 
 @router.get("/me/purchases")
 async def list_my_purchases(
-    transaction: TransactionDep, membership_id: MembershipIdDep, page: PageDep
+    transaction: TransactionDep,
+    membership_id: MembershipIdDep,
+    page: PageDep,
+    is_owed_only: Annotated[bool, Query(alias="isOwedOnly")] = False,
 ) -> Page[PurchaseResponse]:
-    return await purchases.list_purchases(transaction, membership_id, page)
+    return await purchases.list_purchases(
+        transaction, membership_id, page, is_owed_only=is_owed_only
+    )
 
 
 @router.get("/clients/{client_id}/purchases")

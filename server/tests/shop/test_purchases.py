@@ -79,6 +79,17 @@ async def test_purchase_racing_a_deletion_lets_exactly_one_succeed(api, factory,
     assert [response.status_code for response in responses] in ([201, 409], [404, 204])
 
 
+async def test_owed_filter_omits_settled_purchases(api, factory, client):
+    await create_purchase(factory, client, status=PurchaseStatus.FAILED, owed_since=factory.now)
+    await buy_product(
+        api, client, await factory.create_product(client.studio), await factory.create_card(client)
+    )
+
+    purchases = await list_items(api, client, "/me/purchases", isOwedOnly=True)
+
+    assert [purchase["status"] for purchase in purchases] == ["failed"]
+
+
 async def test_coach_sees_the_amount_owed(api, factory, coach, client):
     await create_purchase(factory, client, status=PurchaseStatus.FAILED, owed_since=factory.now)
 

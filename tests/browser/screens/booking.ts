@@ -1,5 +1,6 @@
 import type { EventResponse } from '@/services/api/generated';
 import type { ApiClient } from '../../support/apiServer';
+import { createClientOfClosedStudio } from '../isolatedAccounts';
 import type { ScreenCase } from '../screenCase';
 
 function findClassPath(isMatch: (event: EventResponse) => boolean) {
@@ -12,12 +13,13 @@ function findClassPath(isMatch: (event: EventResponse) => boolean) {
 }
 
 const findOpenClassPath = findClassPath((event) => !event.myBookingId && event.spotsLeft > 0);
+const findBookedClassPath = findClassPath((event) => event.myBookingId !== null);
 const findFullClassPath = findClassPath(
   (event) => !event.myBookingId && !event.myWaitlistPosition && event.spotsLeft === 0,
 );
 
 function pressButton(
-  labelKey: 'booking.actions.book' | 'booking.waitlist.join',
+  labelKey: 'booking.actions.book' | 'booking.waitlist.join' | 'booking.cancel.action',
 ): ScreenCase['prepare'] {
   return (page, t) => page.getByRole('button', { name: t(labelKey), exact: true }).click();
 }
@@ -28,6 +30,15 @@ async function arrangePendingBookings(api: ApiClient) {
   await api.post(`/events/${event?.id}/waitlist`);
   await api.post('/standing-bookings', { eventId: event?.id });
   return '/bookings';
+}
+
+async function findWaitlistedClassPath(api: ApiClient) {
+  await arrangePendingBookings(api);
+  return `/classes/${(await api.get('/me/waitlist')).items[0].eventId}`;
+}
+
+async function findPastClassPath(api: ApiClient) {
+  return `/classes/${(await api.get('/me/bookings?scope=past')).items[0].eventId}`;
 }
 
 async function findUsedEntitlementPath(api: ApiClient) {
@@ -43,12 +54,21 @@ export const screenCases: ScreenCase[] = [
     path: '/schedule',
     prepare: (page) => page.getByRole('tab').nth(4).click(),
   },
-  { name: 'class-detail', account: 'client', path: findOpenClassPath },
   {
-    name: 'class-booked',
-    account: 'client',
-    path: findClassPath((event) => event.myBookingId !== null),
+    name: 'schedule-closed-studio',
+    account: createClientOfClosedStudio,
+    path: '/schedule',
+    isStatic: true,
   },
+  { name: 'class-detail', account: 'client', path: findOpenClassPath },
+  { name: 'class-booked', account: 'client', path: findBookedClassPath, isStatic: true },
+  {
+    name: 'class-cancel-booking',
+    account: 'client',
+    path: findBookedClassPath,
+    prepare: pressButton('booking.cancel.action'),
+  },
+  { name: 'class-past', account: 'client', path: findPastClassPath, isStatic: true },
   {
     name: 'product-picker',
     account: 'client',
@@ -68,7 +88,13 @@ export const screenCases: ScreenCase[] = [
     prepare: pressButton('booking.waitlist.join'),
   },
   { name: 'my-account', account: 'client', emptyAccount: 'newClient', path: '/account' },
-  { name: 'my-account-overdue', account: 'overdueClient', path: '/account' },
+  { name: 'my-account-overdue', account: 'overdueClient', path: '/account', isStatic: true },
+  {
+    name: 'my-account-closed-studio',
+    account: createClientOfClosedStudio,
+    path: '/account',
+    isStatic: true,
+  },
   { name: 'my-bookings', account: 'client', emptyAccount: 'newClient', path: '/bookings' },
   {
     name: 'my-bookings-past',
@@ -76,6 +102,17 @@ export const screenCases: ScreenCase[] = [
     path: '/bookings',
     prepare: (page, t) => page.getByRole('tab', { name: t('booking.bookings.past') }).click(),
   },
-  { name: 'my-bookings-pending', account: 'overdueClient', path: arrangePendingBookings },
+  {
+    name: 'my-bookings-pending',
+    account: 'overdueClient',
+    path: arrangePendingBookings,
+    isStatic: true,
+  },
+  {
+    name: 'class-waiting',
+    account: 'overdueClient',
+    path: findWaitlistedClassPath,
+    isStatic: true,
+  },
   { name: 'entitlement-detail', account: 'client', path: findUsedEntitlementPath },
 ];

@@ -110,11 +110,14 @@ async def get_purchase_response(transaction: Transaction, purchase_id: UUID) -> 
 
 
 async def list_purchases(
-    transaction: Transaction, membership_id: UUID, page: PageRequest
+    transaction: Transaction, membership_id: UUID, page: PageRequest, *, is_owed_only: bool = False
 ) -> Page[PurchaseResponse]:
+    statement = SELECT_PURCHASES.where(Purchase.membership_id == membership_id)
+    if is_owed_only:
+        statement = statement.where(Purchase.owed_since.is_not(None))
     rows, next_cursor = await fetch_page(
         transaction,
-        SELECT_PURCHASES.where(Purchase.membership_id == membership_id),
+        statement,
         page,
         sort_column=Purchase.created_at,
         id_column=Purchase.id,
