@@ -12,6 +12,7 @@ import { StepProgress } from '@/components/ui/StepProgress';
 import { useStudio } from '@/hooks/useAccount';
 import { useDiscardPrompt } from '@/hooks/useDiscardPrompt';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIdempotencyKey } from '@/hooks/useIdempotencyKey';
 import { useToast } from '@/hooks/useToast';
 import { useWriteAction } from '@/hooks/useWriteAction';
 import {
@@ -43,6 +44,7 @@ export function ProductEditor({ product }: { product?: ProductResponse }) {
   const { formatAmount } = useFormatters();
   const showToast = useToast();
   const categories = useListCategoriesQuery({ studioId: useStudio().id }).currentData?.items ?? [];
+  const sendWithKey = useIdempotencyKey();
   const [createProduct] = useCreateProductMutation();
   const [updateProduct] = useUpdateProductMutation();
   const [stepIndex, setStepIndex] = useState(0);
@@ -68,11 +70,13 @@ export function ProductEditor({ product }: { product?: ProductResponse }) {
   const [saveProduct] = useWriteAction(async (newStatus: ProductStatus) => {
     if (!(await validateStep())) return;
     const request = { ...toProductRequest(fields), status: newStatus };
-    await (
-      product
-        ? updateProduct({ productId: product.id, updateProductRequest: request })
-        : createProduct({ createProductRequest: request })
-    ).unwrap();
+    if (product) {
+      await updateProduct({ productId: product.id, updateProductRequest: request }).unwrap();
+    } else {
+      await sendWithKey(JSON.stringify(request), (key) =>
+        createProduct({ 'Idempotency-Key': key, createProductRequest: request }).unwrap(),
+      );
+    }
     const isPlainEdit = product && newStatus === status;
     showToast(t(isPlainEdit ? 'shop.editor.saved' : `shop.catalogue.saved.${newStatus}`));
     markSaved();

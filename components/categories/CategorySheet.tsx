@@ -7,6 +7,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { categoryColors } from '@/constants/theme';
 import { useFieldRules } from '@/hooks/useFieldRules';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
+import { useIdempotencyKey } from '@/hooks/useIdempotencyKey';
 import { useToast } from '@/hooks/useToast';
 import {
   useCreateCategoryMutation,
@@ -38,6 +39,7 @@ function CategoryForm({ category, categories, onClose, onCreated }: Props) {
   const { t } = useTranslation();
   const rules = useFieldRules();
   const showToast = useToast();
+  const sendWithKey = useIdempotencyKey();
   const [createCategory] = useCreateCategoryMutation();
   const [updateCategory] = useUpdateCategoryMutation();
   const unusedColor = categoryColors.find((color) =>
@@ -55,7 +57,9 @@ function CategoryForm({ category, categories, onClose, onCreated }: Props) {
     if (category) {
       await updateCategory({ categoryId: category.id, updateCategoryRequest: values }).unwrap();
     } else {
-      const createdCategory = await createCategory({ createCategoryRequest: values }).unwrap();
+      const createdCategory = await sendWithKey(JSON.stringify(values), (key) =>
+        createCategory({ 'Idempotency-Key': key, createCategoryRequest: values }).unwrap(),
+      );
       onCreated?.(createdCategory);
     }
     showToast(t('planning.categories.saved'));

@@ -3,7 +3,7 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, Integer, Text, UniqueConstraint, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, Integer, Text, UniqueConstraint
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -73,13 +73,6 @@ class Event(EventDetails, Entity):
         UniqueConstraint("series_id", "occurrence_date", deferrable=True, initially="DEFERRED"),
         Index(None, "studio_id", "start_at"),
         Index(None, "category_id", "start_at"),
-        Index(
-            "uq_events_idempotency_key",
-            "studio_id",
-            "idempotency_key",
-            unique=True,
-            postgresql_where=text("idempotency_key IS NOT NULL"),
-        ),
     )
 
     studio_id: Mapped[UUID] = mapped_column(ForeignKey("studios.id"))
@@ -94,7 +87,6 @@ class Event(EventDetails, Entity):
     occurrence_date: Mapped[date | None]
     # The attributes edited on this event alone. An edit of the series leaves them as they are.
     overridden_fields: Mapped[list[str]] = mapped_column(ARRAY(Text), default=list)
-    idempotency_key: Mapped[str | None]
 
 
 class Closure(Entity):

@@ -69,10 +69,7 @@ class SepaBatch(Entity):
     """One pain.008 file."""
 
     __tablename__ = "sepa_batches"
-    __table_args__ = (
-        Index(None, "studio_id", "created_at"),
-        UniqueConstraint("studio_id", "idempotency_key"),
-    )
+    __table_args__ = (Index(None, "studio_id", "created_at"),)
 
     studio_id: Mapped[UUID] = mapped_column(ForeignKey("studios.id"))
     # Both MsgId and PmtInfId in the file.
@@ -81,7 +78,6 @@ class SepaBatch(Entity):
     collection_date: Mapped[date]
     debit_count: Mapped[int]
     total_cents: Mapped[int] = mapped_column(BigInteger)
-    idempotency_key: Mapped[str | None]
     created_at: Mapped[datetime]
     sent_at: Mapped[datetime | None]
     # When the debits that were not returned become paid.

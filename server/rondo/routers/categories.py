@@ -2,7 +2,13 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from rondo.routers.dependencies import CallerDep, OwnedStudioDep, StudioDep, TransactionDep
+from rondo.routers.dependencies import (
+    CallerDep,
+    IdempotencyKeyHeader,
+    OwnedStudioDep,
+    StudioDep,
+    TransactionDep,
+)
 from rondo.schemas.base import Page
 from rondo.schemas.categories import (
     CategoryResponse,
@@ -28,9 +34,14 @@ async def list_categories(
 
 @router.post("/categories", status_code=201)
 async def create_category(
-    request: CreateCategoryRequest, studio: OwnedStudioDep, transaction: TransactionDep
+    request: CreateCategoryRequest,
+    studio: OwnedStudioDep,
+    transaction: TransactionDep,
+    idempotency_key: IdempotencyKeyHeader = None,
 ) -> CategoryResponse:
-    category = await categories.create_category(transaction, studio.studio_id, request)
+    category = await categories.create_category(
+        transaction, studio.studio_id, request, idempotency_key
+    )
     return await categories.get_category_response(transaction, category)
 
 

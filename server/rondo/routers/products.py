@@ -5,6 +5,7 @@ from fastapi import APIRouter, status
 from rondo.routers.dependencies import (
     CallerDep,
     CoachDep,
+    IdempotencyKeyHeader,
     OwnedStudioDep,
     StudioDep,
     TransactionDep,
@@ -34,9 +35,12 @@ async def create_product(
     coach: CoachDep,
     studio: OwnedStudioDep,
     request: CreateProductRequest,
+    idempotency_key: IdempotencyKeyHeader = None,
 ) -> ProductResponse:
-    product = await product_changes.create_product(transaction, studio.studio_id, request)
-    return await products.get_product_response(transaction, coach, product.id)
+    product_id = await product_changes.create_product(
+        transaction, studio.studio_id, request, idempotency_key
+    )
+    return await products.get_product_response(transaction, coach, product_id)
 
 
 @router.patch("/products/{product_id}")

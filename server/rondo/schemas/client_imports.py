@@ -34,6 +34,7 @@ class RowErrorCode(StrEnum):
     CREDITS_INVALID = "credits_invalid"
     EXPIRY_INVALID = "expiry_invalid"
     EXPIRY_REQUIRED = "expiry_required"
+    FORMULA_UNCALCULATED = "formula_uncalculated"
     DUPLICATE_ROW = "duplicate_row"
     EMAIL_SHARED = "email_shared"
     OTHER_ROW_INVALID = "other_row_invalid"

@@ -6,7 +6,7 @@ Lock first, then read what the lock guards, then write. Any other order can dead
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import Uuid, any_, bindparam, select
+from sqlalchemy import Uuid, any_, bindparam, func, select
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from rondo.context import Transaction
@@ -32,6 +32,12 @@ LOCK_MEMBERSHIPS = (
     .with_for_update(key_share=True)
     .execution_options(populate_existing=True)
 )
+
+
+async def lock_name(transaction: Transaction, name: str) -> None:
+    """An advisory lock until the commit, for what has no row to lock. It precedes row locks."""
+    lock_key = func.hashtextextended(name, 0)
+    await transaction.session.execute(select(func.pg_advisory_xact_lock(lock_key)))
 
 
 async def lock_events(transaction: Transaction, event_ids: Collection[UUID]) -> list[Event]:

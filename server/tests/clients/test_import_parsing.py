@@ -1,4 +1,5 @@
 import io
+import re
 import zipfile
 from datetime import date
 
@@ -206,3 +207,37 @@ def test_unusable_file_is_refused_with_its_cause(build_content, expected_code):
         read_table(build_content())
 
     assert error.value.code == expected_code
+
+
+def build_formula_workbook(cell_xml):
+    """The credits cell of the only client is `cell_xml`."""
+    source = zipfile.ZipFile(io.BytesIO(build_xlsx([HEADERS, ["Anaïs Blanc", "", "", 5]])))
+    output = io.BytesIO()
+    with zipfile.ZipFile(output, "w") as archive:
+        for name in source.namelist():
+            archive.writestr(name, re.sub(rb'<c r="D2".*?</c>', cell_xml, source.read(name)))
+    return output.getvalue()
+
+
+def test_formula_without_a_result_is_a_row_error():
+    plan = plan_file(build_formula_workbook(b'<c r="D2"><f>10-3</f><v/></c>'))
+
+    assert [(error.row_number, error.code) for error in plan.errors] == [
+        (2, "formula_uncalculated")
+    ]
+
+
+@pytest.mark.parametrize(
+    ("cell_xml", "expected_credits"),
+    [(b'<c r="D2"><f>10-3</f><v>7</v></c>', 7), (b'<c r="D2" t="str"><f>""</f><v/></c>', 0)],
+)
+def test_formula_gives_its_saved_result(cell_xml, expected_credits):
+    assert list_planned_rows(build_formula_workbook(cell_xml)) == [
+        ("Anaïs Blanc", None, "", expected_credits, None)
+    ]
+
+
+def test_formula_without_a_result_is_ignored_in_an_unmapped_column():
+    content = build_xlsx([[*HEADERS, "Remark"], ["Anaïs Blanc", "", "", 5, "", "=D2*2"]])
+
+    assert list_planned_rows(content) == [("Anaïs Blanc", None, "", 5, None)]

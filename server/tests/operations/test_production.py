@@ -154,7 +154,7 @@ async def test_test_card_is_refused(booked_client):
 
     response = await booked_client.try_request("POST", "/billing/methods", kind="card", **card)
 
-    assert response.json()["code"] == "cards_not_offered"
+    assert response.json()["code"] == "cards_unavailable"
 
 
 @pytest.mark.parametrize(

@@ -110,7 +110,7 @@ async def test_card_is_refused_without_a_processor(api, context, client):
 
     response = await post_card(api, client)
 
-    assert response.json()["code"] == "cards_not_offered"
+    assert response.json()["code"] == "cards_unavailable"
 
 
 @pytest.mark.parametrize(("utc_hour", "expected"), [(22, False), (23, True)])

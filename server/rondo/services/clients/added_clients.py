@@ -1,6 +1,6 @@
 """Clients whom the coach adds by hand. Each has a user row without credentials."""
 
-from uuid import UUID, uuid4, uuid5
+from uuid import UUID
 
 from sqlalchemy import select
 
@@ -16,6 +16,7 @@ from rondo.services.clients.claims import merge_memberships
 from rondo.services.clients.directory import get_active_membership
 from rondo.services.clients.invitations import invite_client
 from rondo.services.clients.records import get_or_create_record, lock_client_directory
+from rondo.services.idempotency import derive_row_id, is_already_created
 from rondo.services.locking import lock_membership
 
 
@@ -47,11 +48,10 @@ async def add_client(
     transaction: Transaction, coach: Caller, request: AddClientRequest, idempotency_key: str | None
 ) -> UUID:
     studio = coach.get_studio(None)
-    await lock_client_directory(transaction, studio.studio_id)
-    # Deriving the id from the key lets a replay find the client that the first request added.
-    client_id = uuid5(studio.studio_id, idempotency_key) if idempotency_key else uuid4()
-    if await transaction.session.get(User, client_id) is not None:
+    client_id = derive_row_id(studio.studio_id, idempotency_key)
+    if await is_already_created(transaction, User, client_id):
         return client_id
+    await lock_client_directory(transaction, studio.studio_id)
     if duplicates := await list_clients_with_email(transaction, studio.studio_id, request.email):
         raise build_duplicate_error(duplicates[0][0])
     coach_user = await transaction.session.get_one(User, coach.user_id)

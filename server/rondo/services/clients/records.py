@@ -1,9 +1,8 @@
 from uuid import UUID
 
-from sqlalchemy import func, select
-
 from rondo.context import Transaction
 from rondo.models.client_records import ClientRecord
+from rondo.services.locking import lock_name
 
 
 async def lock_client_directory(transaction: Transaction, studio_id: UUID) -> None:
@@ -11,8 +10,7 @@ async def lock_client_directory(transaction: Transaction, studio_id: UUID) -> No
 
     Take it before any event or membership lock.
     """
-    lock_key = func.hashtextextended(f"client_directory:{studio_id}", 0)
-    await transaction.session.execute(select(func.pg_advisory_xact_lock(lock_key)))
+    await lock_name(transaction, f"client_directory:{studio_id}")
 
 
 async def get_or_create_record(transaction: Transaction, membership_id: UUID) -> ClientRecord:

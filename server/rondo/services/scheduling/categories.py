@@ -13,6 +13,7 @@ from rondo.schemas.categories import (
 )
 from rondo.schemas.photos import build_photo_url
 from rondo.services.announcements import announce_studio_change
+from rondo.services.idempotency import derive_row_id, is_already_created
 from rondo.services.scheduling.locks import lock_schedule
 from rondo.services.scheduling.recurrence import IS_SERIES_UNFINISHED
 
@@ -73,8 +74,14 @@ def check_name_unused(name: str, other_categories: list[Category]) -> None:
 
 
 async def create_category(
-    transaction: Transaction, studio_id: UUID, request: CreateCategoryRequest
+    transaction: Transaction,
+    studio_id: UUID,
+    request: CreateCategoryRequest,
+    idempotency_key: str | None,
 ) -> Category:
+    category_id = derive_row_id(studio_id, idempotency_key)
+    if await is_already_created(transaction, Category, category_id):
+        return await transaction.session.get_one(Category, category_id)
     categories = list((await lock_categories(transaction, studio_id)).values())
     if len(categories) >= MAX_CATEGORY_COUNT:
         raise ConflictError(
@@ -85,7 +92,9 @@ async def create_category(
     check_name_unused(request.name, categories)
     order = categories[-1].order + 1 if categories else 0
     return await transaction.insert_row(
-        Category(studio_id=studio_id, name=request.name, color=request.color, order=order)
+        Category(
+            id=category_id, studio_id=studio_id, name=request.name, color=request.color, order=order
+        )
     )
 
 

@@ -1,8 +1,6 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
-
 from rondo.context import Transaction
 from rondo.errors import ConflictError, InvalidFieldError
 from rondo.models.events import Event, EventStatus
@@ -11,6 +9,7 @@ from rondo.services.access import StudioAccess
 from rondo.services.announcements import announce_studio_change
 from rondo.services.bookings.locks import lock_events_and_clients
 from rondo.services.dates import get_local_date
+from rondo.services.idempotency import derive_row_id, is_already_created
 from rondo.services.scheduling.categories import check_category_usable
 from rondo.services.scheduling.event_changes import apply_event_changes, remove_unchanged_values
 from rondo.services.scheduling.locks import get_studio_event, lock_schedule
@@ -25,24 +24,15 @@ async def create_event(
     idempotency_key: str | None,
 ) -> UUID:
     """Returns the id of the event, which is the first occurrence if it recurs."""
+    event_id = derive_row_id(studio.studio_id, idempotency_key)
+    if await is_already_created(transaction, Event, event_id):
+        return event_id
     await lock_schedule(transaction, studio.studio_id)
-    if idempotency_key is not None:
-        replayed_id = await transaction.session.scalar(
-            select(Event.id).where(
-                Event.studio_id == studio.studio_id, Event.idempotency_key == idempotency_key
-            )
-        )
-        if replayed_id is not None:
-            return replayed_id
 
     await check_category_usable(transaction, studio.studio_id, request.category_id)
     await check_start(transaction, studio, request.start_at)
     event = await transaction.insert_row(
-        Event(
-            studio_id=studio.studio_id,
-            idempotency_key=idempotency_key,
-            **request.model_dump(exclude={"recurrence"}),
-        )
+        Event(id=event_id, studio_id=studio.studio_id, **request.model_dump(exclude={"recurrence"}))
     )
     if request.recurrence is not None:
         await start_series(transaction, event, request.recurrence, studio.timezone)

@@ -1,10 +1,9 @@
 from uuid import UUID
 
-from sqlalchemy import func, select
-
 from rondo.context import Transaction
 from rondo.errors import NotFoundError
 from rondo.models.events import Event
+from rondo.services.locking import lock_name
 
 
 async def lock_schedule(transaction: Transaction, studio_id: UUID) -> None:
@@ -12,8 +11,7 @@ async def lock_schedule(transaction: Transaction, studio_id: UUID) -> None:
 
     It comes before every row lock. Bookings do not take it, so they never wait for each other.
     """
-    lock_key = func.hashtextextended(f"schedule:{studio_id}", 0)
-    await transaction.session.execute(select(func.pg_advisory_xact_lock(lock_key)))
+    await lock_name(transaction, f"schedule:{studio_id}")
 
 
 async def get_studio_event(transaction: Transaction, studio_id: UUID, event_id: UUID) -> Event:

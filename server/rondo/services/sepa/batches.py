@@ -15,6 +15,7 @@ from rondo.schemas.sepa_batches import ReadyDebitsResponse
 from rondo.services.access import StudioAccess
 from rondo.services.announcements import announce_user_change
 from rondo.services.dates import get_day_start, get_local_date
+from rondo.services.idempotency import derive_row_id, is_already_created
 from rondo.services.sepa.batch_lists import is_batch_settled
 from rondo.services.sepa.business_days import add_business_days, roll_to_business_day
 from rondo.services.sepa.creditors import get_creditor
@@ -59,16 +60,10 @@ async def create_batch(
     transaction: Transaction, studio: StudioAccess, idempotency_key: str | None
 ) -> UUID:
     session = transaction.session
+    batch_id = derive_row_id(studio.studio_id, idempotency_key)
+    if await is_already_created(transaction, SepaBatch, batch_id):
+        return batch_id
     await get_creditor(transaction, studio.studio_id, for_update=True)
-    if idempotency_key is not None:
-        existing_id = await session.scalar(
-            select(SepaBatch.id).where(
-                SepaBatch.studio_id == studio.studio_id,
-                SepaBatch.idempotency_key == idempotency_key,
-            )
-        )
-        if existing_id is not None:
-            return existing_id
 
     # A locked debit is being withdrawn. Waiting for it could deadlock with the withdrawal.
     result = await session.execute(
@@ -86,13 +81,13 @@ async def create_batch(
     announced_dates = [debit.announced_date for debit in debits]
     batch = await transaction.insert_row(
         SepaBatch(
+            id=batch_id,
             studio_id=studio.studio_id,
             reference=generate_reference(BATCH_PREFIX),
             status=BatchStatus.UNSENT,
             collection_date=plan_collection_date(today, announced_dates),
             debit_count=len(debits),
             total_cents=sum(debit.amount_cents for debit in debits),
-            idempotency_key=idempotency_key,
             created_at=transaction.now,
         )
     )

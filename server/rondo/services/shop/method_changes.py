@@ -89,7 +89,7 @@ async def tokenize_card(
     """The only function that reads the card number. Call it with no transaction open."""
     processor = context.adapters.card_processor
     if processor is None:
-        raise ConflictError("cards_not_offered", "No card processor is configured")
+        raise ConflictError("cards_unavailable", "No card processor is configured")
     today = get_local_date(context.adapters.clock.get_now(), studio.timezone)
     if (request.exp_year, request.exp_month) < (today.year, today.month):
         raise InvalidFieldError("expYear", "card_expired", "expMonth and expYear are in the past")

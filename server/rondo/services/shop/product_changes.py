@@ -8,6 +8,7 @@ from rondo.models.events import Category
 from rondo.models.products import Product, ProductType
 from rondo.schemas.products import CreateProductRequest, UpdateProductRequest
 from rondo.services.announcements import announce_studio_change
+from rondo.services.idempotency import derive_row_id, is_already_created
 from rondo.services.shop.products import find_purchased_ids
 
 # Keeps the product list small enough to need no paging.
@@ -58,8 +59,14 @@ async def lock_product(transaction: Transaction, studio_id: UUID, product_id: UU
 
 
 async def create_product(
-    transaction: Transaction, studio_id: UUID, request: CreateProductRequest
-) -> Product:
+    transaction: Transaction,
+    studio_id: UUID,
+    request: CreateProductRequest,
+    idempotency_key: str | None,
+) -> UUID:
+    product_id = derive_row_id(studio_id, idempotency_key)
+    if await is_already_created(transaction, Product, product_id):
+        return product_id
     result = await transaction.session.execute(
         select(func.count()).where(Product.studio_id == studio_id)
     )
@@ -69,13 +76,16 @@ async def create_product(
             f"A studio has at most {MAX_PRODUCTS_PER_STUDIO} products",
             details={"limit": MAX_PRODUCTS_PER_STUDIO},
         )
-    product = Product(**request.model_dump(), studio_id=studio_id, created_at=transaction.now)
+    product = Product(
+        **request.model_dump(), id=product_id, studio_id=studio_id, created_at=transaction.now
+    )
     if request.once_per_client is None:
         product.once_per_client = request.price_cents == 0
     normalize_terms(product)
     await check_categories(transaction, product)
     announce_studio_change(transaction, studio_id)
-    return await transaction.insert_row(product)
+    await transaction.insert_row(product)
+    return product_id
 
 
 async def update_product(

@@ -17,7 +17,7 @@ from rondo.schemas.client_imports import (
 )
 from rondo.schemas.clients import MAX_CREDITS
 from rondo.services.clients.imports.expiry_dates import infer_date_order, parse_date
-from rondo.services.clients.imports.tables import TableRow
+from rondo.services.clients.imports.tables import UNCALCULATED_FORMULA, TableRow
 from rondo.services.clients.imports.vocabulary import (
     CREDIT_UNITS,
     EMPTY_MARKERS,
@@ -145,6 +145,8 @@ def parse_expiry(text: str, credits: int | None, date_order: DateOrder) -> date 
 
 
 def parse_row(number: int, values: Values, date_order: DateOrder) -> ImportRow:
+    if UNCALCULATED_FORMULA in values.values():
+        raise CellError(RowErrorCode.FORMULA_UNCALCULATED)
     name = parse_name(values)
     email = values[ImportField.EMAIL].removeprefix("mailto:")
     email = email and validate_cell(EMAIL_ADAPTER, email, RowErrorCode.EMAIL_INVALID)

@@ -12,7 +12,8 @@ from itertools import islice
 from typing import NamedTuple
 
 import charset_normalizer
-import openpyxl
+from openpyxl import load_workbook
+from openpyxl.cell.cell import TYPE_NUMERIC, Cell, MergedCell
 
 from rondo.errors import InvalidInputError, PayloadTooLargeError, RondoError
 from rondo.schemas.client_imports import MAX_COLUMN_COUNT
@@ -28,6 +29,10 @@ MAX_CELL_LENGTH = 300
 MAX_SHEET_COUNT = 10
 LAST_SHEET_ROW_NUMBER = 1_048_576
 HEADER_SEARCH_ROW_COUNT = 30
+# The first and last row and column. Explicit, because some programs declare wrong dimensions.
+SHEET_BOUNDS = (1, LAST_SHEET_ROW_NUMBER, 1, MAX_COLUMN_COUNT)
+# The text of a cell whose formula was saved without its result.
+UNCALCULATED_FORMULA = "#FORMULA!"
 
 CSV_DELIMITERS = ",;\t|"
 CSV_ENCODINGS = ["utf_8", "utf_16", "cp1252"]
@@ -155,20 +160,34 @@ def read_xlsx_rows(content: bytes) -> list[TableRow]:
 
 
 def read_best_sheet(content: bytes) -> list[TableRow]:
-    workbook = openpyxl.load_workbook(io.BytesIO(content), read_only=True, data_only=True)
-    with closing(workbook):
-        sheets = [sheet for sheet in workbook.worksheets if sheet.sheet_state == "visible"]
+    # openpyxl reads either the formulas or their results.
+    with (
+        closing(load_workbook(io.BytesIO(content), read_only=True, data_only=True)) as results,
+        closing(load_workbook(io.BytesIO(content), read_only=True)) as sources,
+    ):
+        sheets = [sheet for sheet in results.worksheets if sheet.sheet_state == "visible"]
+        sheet = max(
+            sheets[:MAX_SHEET_COUNT],
+            key=lambda sheet: score_layout(
+                number_rows(sheet.iter_rows(*SHEET_BOUNDS, values_only=True))
+            )[0],
+        )
+        row_pairs = zip(
+            sheet.iter_rows(*SHEET_BOUNDS),
+            sources[sheet.title].iter_rows(*SHEET_BOUNDS, values_only=True),
+            strict=True,
+        )
+        value_rows = (
+            list(map(read_cell_value, cells, source_row)) if any(source_row) else []
+            for cells, source_row in row_pairs
+        )
+        return collect_rows(number_rows(value_rows))
 
-        def parse_rows(sheet_index: int) -> Iterator[TableRow]:
-            # Explicit bounds, because some programs declare wrong dimensions.
-            value_rows = sheets[sheet_index].iter_rows(
-                1, LAST_SHEET_ROW_NUMBER, 1, MAX_COLUMN_COUNT, values_only=True
-            )
-            return number_rows(value_rows)
 
-        sheet_indexes = range(min(len(sheets), MAX_SHEET_COUNT))
-        best_index = max(sheet_indexes, key=lambda index: score_layout(parse_rows(index))[0])
-        return collect_rows(parse_rows(best_index))
+def read_cell_value(cell: Cell | MergedCell, source: object) -> object:
+    """A formula that yields an empty string has no value either, but is not of the default type."""
+    is_uncalculated = source is not None and cell.value is None and cell.data_type == TYPE_NUMERIC
+    return UNCALCULATED_FORMULA if is_uncalculated else cell.value
 
 
 def split_header(rows: list[TableRow]) -> Table:
