@@ -18,12 +18,14 @@ export function SegmentedControl<Value extends string>({ options, value, onChang
           aria-selected={option.value === value}
           hitSlop={{ top: 4, bottom: 4 }}
           onPress={() => onChange(option.value)}
-          className={`min-h-[36px] flex-auto items-center justify-center rounded-full px-2 active:opacity-70 ${option.value === value ? 'bg-headerActive' : 'bg-headerControl'}`}
+          className={`min-h-[36px] min-w-[44px] flex-auto items-center justify-center rounded-full px-2 active:opacity-70 ${option.value === value ? 'bg-headerActive' : 'bg-headerControl'}`}
         >
           <AppText
             variant="label"
             color={option.value === value ? 'onHeaderActive' : 'text'}
             numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={1.2}
           >
             {option.label}
           </AppText>

@@ -959,6 +959,9 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/events/${encodeURIComponent(String(queryArg.eventId))}/messages`,
         method: "POST",
         body: queryArg.rosterMessageRequest,
+        headers: {
+          "Idempotency-Key": queryArg["Idempotency-Key"],
+        },
       }),
     }),
     getReadyDebits: build.query<
@@ -1861,6 +1864,7 @@ export type SendRosterMessageApiResponse =
   /** status 201 Successful Response */ RosterMessageResponse;
 export type SendRosterMessageApiArg = {
   eventId: string;
+  "Idempotency-Key"?: string;
   rosterMessageRequest: RosterMessageRequest;
 };
 export type GetReadyDebitsApiResponse =
