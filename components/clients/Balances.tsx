@@ -122,12 +122,7 @@ export function Balances({ client }: { client: ClientResponse }) {
             key={selectedBalance.id}
             balance={selectedBalance}
             onDone={closeSheet}
-          />
-          <Button
-            variant="link"
-            size="small"
-            label={t('clients.balances.details')}
-            onPress={() => openDetail(selectedBalance)}
+            onOpenDetail={() => openDetail(selectedBalance)}
           />
         </Sheet>
       )}

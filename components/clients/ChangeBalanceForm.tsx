@@ -2,7 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { WriteButton } from '@/components/form/WriteButton';
+import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
+import { useConfirmDiscard } from '@/hooks/useDiscardPrompt';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useIdempotencyKey } from '@/hooks/useIdempotencyKey';
@@ -35,12 +37,13 @@ export function listChangeModes(balance: EntitlementResponse, today: string): Ch
   return modes;
 }
 
-type Props = { balance: EntitlementResponse; onDone: () => void };
+type Props = { balance: EntitlementResponse; onDone: () => void; onOpenDetail: () => void };
 
-export function ChangeBalanceForm({ balance, onDone }: Props) {
+export function ChangeBalanceForm({ balance, onDone, onOpenDetail }: Props) {
   const { t } = useTranslation();
   const { formatDate, getToday } = useFormatters();
   const showToast = useToast();
+  const confirmDiscard = useConfirmDiscard();
   const sendWithKey = useIdempotencyKey();
   const [adjustCredits] = useAdjustCreditsMutation();
   const [extendValidity] = useExtendValidityMutation();
@@ -82,6 +85,10 @@ export function ChangeBalanceForm({ balance, onDone }: Props) {
     setCredits(1);
   }
 
+  async function openDetail() {
+    if (form.getValues('reason') === '' || (await confirmDiscard())) onOpenDetail();
+  }
+
   return (
     <>
       {modes.length > 1 && (
@@ -111,6 +118,12 @@ export function ChangeBalanceForm({ balance, onDone }: Props) {
         label={t(`clients.balances.submit.${mode}`)}
         onPress={submit}
         isBusy={isSubmitting}
+      />
+      <Button
+        variant="link"
+        size="small"
+        label={t('clients.balances.details')}
+        onPress={openDetail}
       />
     </>
   );

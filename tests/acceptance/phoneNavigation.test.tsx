@@ -87,6 +87,19 @@ describe('a sheet with typed text', () => {
   });
 });
 
+test('the link of a credit sheet prompts before it discards a typed reason', async () => {
+  const { user } = await createClient(coach);
+  const grant = { credits: 5, validUntil: '2027-02-10', reason: 'Welcome' };
+  await coach.api.post(`/clients/${user.id}/credit-grants`, grant);
+  await launchAppAs(coach, `/client/${user.id}`);
+  await press(/Credits from the studio/);
+  await typeText('Reason', 'Goodwill');
+
+  await press('See classes and changes');
+
+  expect(screen.getByText(DISCARD_TITLE)).toBeOnTheScreen();
+});
+
 test('the system back action returns to the previous step of an import', async () => {
   const content = new Blob(['Name,Email\r\nNora Benali,nora@example.com']);
   device.fileToPick = { name: 'clients.csv', content };
