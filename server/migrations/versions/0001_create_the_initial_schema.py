@@ -327,6 +327,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_payment_methods")),
     )
     op.create_index(
+        "ix_payment_methods_disabled",
+        "payment_methods",
+        ["id"],
+        unique=False,
+        postgresql_where=sa.text("disabled_at IS NOT NULL"),
+    )
+    op.create_index(
         op.f("ix_payment_methods_user_id"), "payment_methods", ["user_id"], unique=False
     )
     op.create_index(
@@ -688,6 +695,9 @@ def upgrade() -> None:
         op.f("ix_events_category_id_start_at"), "events", ["category_id", "start_at"], unique=False
     )
     op.create_index(
+        op.f("ix_events_series_id_start_at"), "events", ["series_id", "start_at"], unique=False
+    )
+    op.create_index(
         op.f("ix_events_studio_id_start_at"), "events", ["studio_id", "start_at"], unique=False
     )
     op.create_table(
@@ -891,6 +901,13 @@ def upgrade() -> None:
         ["membership_id", "valid_until"],
         unique=False,
     )
+    op.create_index(
+        op.f("ix_entitlements_valid_until"),
+        "entitlements",
+        ["valid_until"],
+        unique=False,
+        postgresql_where=sa.text("subscription_id IS NULL"),
+    )
     op.create_table(
         "payment_attempts",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1005,10 +1022,11 @@ def upgrade() -> None:
         sa.UniqueConstraint("studio_id", "number", name=op.f("uq_receipts_studio_id_number")),
     )
     op.create_index(
-        op.f("ix_receipts_studio_id_issued_at"),
+        op.f("ix_receipts_studio_id_issued_on"),
         "receipts",
-        ["studio_id", "issued_at"],
+        ["studio_id", "issued_on"],
         unique=False,
+        postgresql_include=["amount_cents"],
     )
     op.create_table(
         "refunds",
@@ -1165,7 +1183,13 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_bookings_entitlement_id"), "bookings", ["entitlement_id"], unique=False
     )
-    op.create_index(op.f("ix_bookings_event_id"), "bookings", ["event_id"], unique=False)
+    op.create_index(
+        op.f("ix_bookings_event_id_status"),
+        "bookings",
+        ["event_id", "status"],
+        unique=False,
+        postgresql_include=["membership_id"],
+    )
     op.create_index(
         "uq_bookings_live_per_client",
         "bookings",
@@ -1332,7 +1356,11 @@ def downgrade() -> None:
         table_name="bookings",
         postgresql_where=sa.text("status <> 'cancelled'"),
     )
-    op.drop_index(op.f("ix_bookings_event_id"), table_name="bookings")
+    op.drop_index(
+        op.f("ix_bookings_event_id_status"),
+        table_name="bookings",
+        postgresql_include=["membership_id"],
+    )
     op.drop_index(op.f("ix_bookings_entitlement_id"), table_name="bookings")
     op.drop_table("bookings")
     op.drop_index(op.f("ix_withdrawals_studio_id_status"), table_name="withdrawals")
@@ -1347,7 +1375,11 @@ def downgrade() -> None:
         postgresql_where=sa.text("retry_at IS NOT NULL"),
     )
     op.drop_table("refunds")
-    op.drop_index(op.f("ix_receipts_studio_id_issued_at"), table_name="receipts")
+    op.drop_index(
+        op.f("ix_receipts_studio_id_issued_on"),
+        table_name="receipts",
+        postgresql_include=["amount_cents"],
+    )
     op.drop_table("receipts")
     op.drop_index(
         "uq_payment_attempts_pending",
@@ -1366,6 +1398,11 @@ def downgrade() -> None:
         postgresql_where=sa.text("next_check_at IS NOT NULL"),
     )
     op.drop_table("payment_attempts")
+    op.drop_index(
+        op.f("ix_entitlements_valid_until"),
+        table_name="entitlements",
+        postgresql_where=sa.text("subscription_id IS NULL"),
+    )
     op.drop_index(op.f("ix_entitlements_membership_id_valid_until"), table_name="entitlements")
     op.drop_table("entitlements")
     op.drop_index(op.f("ix_subscription_pauses_subscription_id"), table_name="subscription_pauses")
@@ -1388,6 +1425,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_purchases_membership_id_created_at"), table_name="purchases")
     op.drop_table("purchases")
     op.drop_index(op.f("ix_events_studio_id_start_at"), table_name="events")
+    op.drop_index(op.f("ix_events_series_id_start_at"), table_name="events")
     op.drop_index(op.f("ix_events_category_id_start_at"), table_name="events")
     op.drop_table("events")
     op.drop_index(
@@ -1431,6 +1469,11 @@ def downgrade() -> None:
         postgresql_where=sa.text("is_default"),
     )
     op.drop_index(op.f("ix_payment_methods_user_id"), table_name="payment_methods")
+    op.drop_index(
+        "ix_payment_methods_disabled",
+        table_name="payment_methods",
+        postgresql_where=sa.text("disabled_at IS NOT NULL"),
+    )
     op.drop_table("payment_methods")
     op.drop_index(op.f("ix_notifications_user_id_created_at"), table_name="notifications")
     op.drop_index(

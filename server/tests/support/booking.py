@@ -136,7 +136,5 @@ async def create_series_events(factory, studio, days, **event_overrides):
 
 async def cancel_all_bookings(context, event):
     async with context.begin_transaction() as transaction:
-        (locked_event,) = await lock_events_and_clients(
-            transaction, [event.id], include_booked=True
-        )
-        return await cancel_event_bookings(transaction, locked_event)
+        await lock_events_and_clients(transaction, [event.id], include_booked=True)
+        return (await cancel_event_bookings(transaction, [event.id]))[event.id]

@@ -1,7 +1,8 @@
 """Gives spots and credits back. The caller holds the locks that each docstring names."""
 
+from collections import Counter
 from collections.abc import Collection, Sequence
-from datetime import date, timedelta
+from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import delete, select
@@ -16,7 +17,7 @@ from rondo.models.waitlist import WaitlistEntry
 from rondo.services.announcements import announce_spots
 from rondo.services.bookings.locks import HOLDS_SPOT_OR_CREDIT
 from rondo.services.bookings.waitlist import fill_free_spots
-from rondo.services.dates import get_day_start, get_local_date
+from rondo.services.dates import get_local_date
 
 EXPIRED_PACK_EXTENSION = timedelta(days=7)
 
@@ -50,17 +51,16 @@ async def release_bookings(
 
 
 async def refund_credits(transaction: Transaction, bookings: Sequence[Booking]) -> None:
+    credit_counts = Counter(booking.entitlement_id for booking in bookings)
     rows = await transaction.session.execute(
         select(Entitlement, Studio.timezone)
         .join(Membership, Membership.id == Entitlement.membership_id)
         .join(Studio, Studio.id == Membership.studio_id)
-        .where(Entitlement.id.in_({booking.entitlement_id for booking in bookings}))
+        .where(Entitlement.id.in_(credit_counts.keys()))
         .execution_options(populate_existing=True)
     )
     for entitlement, timezone in rows:
-        entitlement.credits_used -= sum(
-            booking.entitlement_id == entitlement.id for booking in bookings
-        )
+        entitlement.credits_used -= credit_counts[entitlement.id]
         today = get_local_date(transaction.now, timezone)
         if entitlement.subscription_id is None and entitlement.valid_until < today:
             entitlement.valid_until = today + EXPIRED_PACK_EXTENSION
@@ -73,18 +73,11 @@ async def release_future_bookings(
     membership_id: UUID,
     *,
     entitlement_ids: Collection[UUID] | None = None,
-    first_day: date | None = None,
-    last_day: date | None = None,
 ) -> list[Booking]:
     """Cancels and refunds the client's bookings for classes that have not started.
 
-    Requires `lock_membership_with_events`. The days are inclusive. The caller tells the client.
+    Requires `lock_membership_with_events`. The caller tells the client.
     """
-    timezone = (
-        await transaction.session.scalars(
-            select(Studio.timezone).join(Membership).where(Membership.id == membership_id)
-        )
-    ).one()
     statement = (
         select(Booking)
         .join(Event)
@@ -98,11 +91,6 @@ async def release_future_bookings(
     )
     if entitlement_ids is not None:
         statement = statement.where(Booking.entitlement_id.in_(entitlement_ids))
-    if first_day is not None:
-        statement = statement.where(Event.start_at >= get_day_start(first_day, timezone))
-    if last_day is not None:
-        range_end = get_day_start(last_day + timedelta(days=1), timezone)
-        statement = statement.where(Event.start_at < range_end)
     bookings = list(await transaction.session.scalars(statement))
     await release_bookings(transaction, bookings, refund_credit=True)
     return bookings
@@ -118,23 +106,31 @@ async def release_membership(transaction: Transaction, membership_id: UUID) -> N
     await release_future_bookings(transaction, membership_id)
 
 
-async def cancel_event_bookings(transaction: Transaction, event: Event) -> list[UUID]:
-    """Refunds every credit, forfeited ones included, and clears the waitlist.
+async def cancel_event_bookings(
+    transaction: Transaction, event_ids: Collection[UUID]
+) -> dict[UUID, set[UUID]]:
+    """Refunds every credit, forfeited ones included, and clears the waitlists.
 
-    Requires `lock_events_and_clients(include_booked=True)`. Returns the user ids of the clients
-    who were booked, waiting or refunded.
+    Requires `lock_events_and_clients(include_booked=True)`. Maps each event id to the user ids of
+    the clients who were booked, waiting or refunded.
     """
     session = transaction.session
-    waiting_client_ids = await session.scalars(
-        select(Membership.client_id).join(WaitlistEntry).where(WaitlistEntry.event_id == event.id)
+    user_ids_by_event_id: dict[UUID, set[UUID]] = {event_id: set() for event_id in event_ids}
+    is_waiting = WaitlistEntry.event_id.in_(event_ids)
+    waiting_clients = await session.execute(
+        select(WaitlistEntry.event_id, Membership.client_id).join(Membership).where(is_waiting)
     )
-    await session.execute(delete(WaitlistEntry).where(WaitlistEntry.event_id == event.id))
+    for event_id, client_id in waiting_clients:
+        user_ids_by_event_id[event_id].add(client_id)
+    await session.execute(delete(WaitlistEntry).where(is_waiting))
     result = await session.execute(
         select(Booking, Membership.client_id)
         .join(Membership, Membership.id == Booking.membership_id)
-        .where(Booking.event_id == event.id, HOLDS_SPOT_OR_CREDIT)
+        .where(Booking.event_id.in_(event_ids), HOLDS_SPOT_OR_CREDIT)
         .execution_options(populate_existing=True)
     )
     rows = result.all()
+    for booking, client_id in rows:
+        user_ids_by_event_id[booking.event_id].add(client_id)
     await release_bookings(transaction, [booking for booking, _ in rows], refund_credit=True)
-    return list({*waiting_client_ids, *(client_id for _, client_id in rows)})
+    return user_ids_by_event_id

@@ -6,7 +6,6 @@ from sqlalchemy import distinct, func, select, update
 from rondo.context import Transaction
 from rondo.models.bookings import Booking, BookingStatus
 from rondo.models.events import Event, EventSeries, EventStatus
-from rondo.models.waitlist import WaitlistEntry
 from rondo.schemas.scheduling import CancellationImpact, EditScope
 from rondo.services.announcements import announce_studio_change
 from rondo.services.bookings.locks import lock_events_and_clients
@@ -34,14 +33,6 @@ async def get_cancellation_impact(
     return CancellationImpact.model_validate(result.one())
 
 
-async def find_event_ids_with_clients(transaction: Transaction, events: list[Event]) -> set[UUID]:
-    """Most events of a series or a long closure are empty, and need no query of their own."""
-    event_ids = [event.id for event in events]
-    booked_ids = select(Booking.event_id).where(Booking.event_id.in_(event_ids))
-    awaited_ids = select(WaitlistEntry.event_id).where(WaitlistEntry.event_id.in_(event_ids))
-    return set(await transaction.session.scalars(booked_ids.union(awaited_ids)))
-
-
 async def cancel_locked_events(
     transaction: Transaction, events: Collection[Event], *, reason: str = ""
 ) -> None:
@@ -51,12 +42,8 @@ async def cancel_locked_events(
         event.status = EventStatus.CANCELLED
         event.revision += 1
         announce_studio_change(transaction, event.studio_id)
-    event_ids_with_clients = await find_event_ids_with_clients(transaction, scheduled_events)
-    user_ids_by_event = {
-        event: await cancel_event_bookings(transaction, event)
-        for event in scheduled_events
-        if event.id in event_ids_with_clients
-    }
+    user_ids = await cancel_event_bookings(transaction, [event.id for event in scheduled_events])
+    user_ids_by_event = {event: user_ids[event.id] for event in scheduled_events}
     message_key = "class_cancelled_with_reason" if reason else "class_cancelled"
     await notify_class_change(transaction, user_ids_by_event, message_key, reason=reason)
 
