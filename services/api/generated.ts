@@ -2094,6 +2094,7 @@ export type UserResponse = {
   /** A path below the API's origin */
   photoUrl: string | null;
   isEmailVerified: boolean;
+  createdAt: string;
 };
 export type UpdateProfileRequest = {
   name?: string | null;
@@ -2820,6 +2821,7 @@ export type PageReminderResponse = {
 export type PaymentMethodKind = "card" | "sepa";
 export type PaymentMethodResponse = {
   id: string;
+  userId: string;
   kind: PaymentMethodKind;
   label: string;
   last4: string;
@@ -3274,6 +3276,7 @@ export type PageStandingBookingResponse = {
 };
 export type StudioResponse = {
   id: string;
+  ownerId: string;
   name: string;
   timezone: string;
   address: string;

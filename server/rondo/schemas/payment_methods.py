@@ -36,6 +36,7 @@ class CardMethodRequest(Schema):
 
 class PaymentMethodResponse(Schema):
     id: UUID
+    user_id: UUID
     kind: PaymentMethodKind
     label: str
     last4: str

@@ -26,6 +26,7 @@ TimezoneName = Annotated[
 
 class StudioResponse(Schema):
     id: UUID
+    owner_id: UUID
     name: str
     timezone: str
     address: str

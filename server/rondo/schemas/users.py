@@ -1,3 +1,4 @@
+from datetime import datetime
 from uuid import UUID
 
 from rondo.models.users import Locale, Role
@@ -14,6 +15,7 @@ class UserResponse(Schema):
     locale: Locale
     photo_url: PhotoUrl
     is_email_verified: bool
+    created_at: datetime
 
 
 class UpdateProfileRequest(Schema):

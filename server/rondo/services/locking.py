@@ -61,3 +61,11 @@ async def lock_membership(transaction: Transaction, membership_id: UUID) -> Memb
         # A claim merged the membership into another one while this transaction waited.
         raise NotFoundError("Client")
     return memberships[0]
+
+
+async def lock_active_membership(transaction: Transaction, membership_id: UUID) -> Membership:
+    """For a write that adds something, which a deletion that committed meanwhile would miss."""
+    membership = await lock_membership(transaction, membership_id)
+    if membership.ended_at is not None:
+        raise NotFoundError("Client")
+    return membership

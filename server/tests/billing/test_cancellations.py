@@ -108,7 +108,7 @@ async def test_subscription_cannot_be_kept_on_its_end_date(billing):
 
     response = await billing.post_action(subscription, "keep")
 
-    assert read_refusal(response) == (409, "subscription_ended")
+    assert read_refusal(response) == (409, "subscription_already_ended")
 
 
 async def test_cancellation_waits_for_an_unknown_first_payment(billing):

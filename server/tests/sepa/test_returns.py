@@ -1,4 +1,5 @@
 from dataclasses import replace
+from datetime import date
 
 import pytest
 
@@ -147,3 +148,23 @@ async def test_returned_pack_is_retried_and_paid_without_a_card_processor(
     (entitlement,) = await factory.list_rows(Entitlement)
     assert await sepa.get_purchase_status(purchase) == "paid"
     assert entitlement.revoked_at is None
+
+
+@pytest.mark.parametrize(
+    ("days_until_payment", "expected_valid_until"),
+    [(10, date(2027, 1, 25)), (20, date(2027, 2, 10))],
+)
+async def test_paying_restores_the_days_of_a_pack_that_expired_while_revoked(
+    sepa, factory, clock, client, days_until_payment, expected_valid_until
+):
+    purchase = await sepa.buy_pack(client, validity_days=14)
+    (debit,) = await sepa.list_debits(await sepa.send_batch())
+    clock.advance(days=4)
+    await sepa.post_return(debit, "MS02")
+    clock.advance(days=days_until_payment - 4)
+
+    body = {"paymentKind": "cash"}
+    await sepa.fetch_json("POST", f"/purchases/{purchase['id']}/settle", json=body)
+
+    (entitlement,) = await factory.list_rows(Entitlement)
+    assert entitlement.valid_until == expected_valid_until

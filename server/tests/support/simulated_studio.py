@@ -72,6 +72,9 @@ class SimulatedStudio:
             assert response.status_code in (200, 201, 402, 409, 422), response.text
             self.status_counts[name, response.is_success] += 1
 
+    def list_unexercised_actions(self):
+        return [name for name in ACTION_WEIGHTS if self.status_counts[name, True] == 0]
+
     async def jump_clock(self):
         """Most jumps run the jobs. The others leave them behind, as downtime does."""
         hour_count = self.random.choice([1, 20, 24, 72, 170, 400])

@@ -11,30 +11,24 @@ from rondo.services.access import Caller
 from rondo.services.accounts.sessions import revoke_user_sessions
 from rondo.services.accounts.studio_closing import close_studio
 from rondo.services.accounts.users import build_erased_profile, lock_account, queue_account_email
-from rondo.services.billing.endings import stop_membership_billing
-from rondo.services.bookings.locks import lock_membership_with_events
+from rondo.services.billing.membership_endings import stop_membership_billing
+from rondo.services.bookings.locks import lock_memberships_with_events
 from rondo.services.bookings.release import release_membership
 from rondo.services.clients.notes import erase_client_notes
 from rondo.services.notifications.erasure import erase_notification_data
 from rondo.services.shop.payment_methods import erase_payment_methods
 
 
-async def end_membership(transaction: Transaction, membership_id: UUID) -> None:
-    membership = await lock_membership_with_events(transaction, membership_id)
-    membership.ended_at = transaction.now
-    await release_membership(transaction, membership_id)
-    await stop_membership_billing(transaction, membership)
-
-
 async def erase_client_data(transaction: Transaction, client_id: UUID) -> None:
-    # Sorted, so two deletions lock the rows of their shared studios in the same order.
-    membership_ids = await transaction.session.scalars(
-        select(Membership.id)
-        .where(Membership.client_id == client_id)
-        .order_by(Membership.studio_id)
+    result = await transaction.session.scalars(
+        select(Membership).where(Membership.client_id == client_id)
     )
-    for membership_id in membership_ids:
-        await end_membership(transaction, membership_id)
+    memberships = result.all()
+    await lock_memberships_with_events(transaction, [membership.id for membership in memberships])
+    for membership in memberships:
+        membership.ended_at = transaction.now
+        await release_membership(transaction, membership.id)
+        await stop_membership_billing(transaction, membership)
     await erase_payment_methods(transaction, client_id)
     await erase_client_notes(transaction, client_id)
 

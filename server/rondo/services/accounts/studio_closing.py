@@ -10,13 +10,14 @@ from rondo.models.notifications import Notification, NotificationTopic
 from rondo.models.payment_methods import PaymentMethod
 from rondo.models.products import Product, ProductStatus
 from rondo.models.purchases import Purchase, PurchaseStatus
+from rondo.models.sepa import SepaCreditor
 from rondo.models.standing_bookings import StandingBooking
 from rondo.models.studios import Membership, Studio
 from rondo.models.subscriptions import ENDED_STATUSES, Subscription
 from rondo.models.users import User
 from rondo.services.accounts.users import build_erased_profile
 from rondo.services.announcements import announce_studio_change
-from rondo.services.billing.endings import stop_membership_billing
+from rondo.services.billing.membership_endings import stop_membership_billing
 from rondo.services.bookings.locks import lock_events_and_clients
 from rondo.services.notifications.outbox import notify_users
 from rondo.services.scheduling.cancellation import cancel_studio_schedule
@@ -61,6 +62,7 @@ async def stop_studio_billing(transaction: Transaction, studio_id: UUID) -> None
         .where(PaymentMethod.studio_id == studio_id, PaymentMethod.disabled_at.is_(None))
         .values(disabled_at=transaction.now)
     )
+    await session.execute(delete(SepaCreditor).where(SepaCreditor.studio_id == studio_id))
 
 
 async def erase_coach_records(transaction: Transaction, studio: Studio) -> None:

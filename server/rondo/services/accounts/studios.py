@@ -23,6 +23,7 @@ async def list_studio_responses(transaction: Transaction, caller: Caller) -> lis
     return [
         StudioResponse(
             id=studio.id,
+            owner_id=studio.owner_id,
             name=studio.name,
             timezone=studio.timezone,
             address=studio.address,

@@ -24,6 +24,7 @@ def build_user_response(user: User) -> UserResponse:
         locale=user.locale,
         photo_url=build_photo_url(user.photo_key),
         is_email_verified=user.email_verified_at is not None,
+        created_at=user.created_at,
     )
 
 

@@ -13,7 +13,7 @@ from rondo.services.back_office.audit_log import log_purchase_action
 from rondo.services.billing.offline_payments import record_offline_sale, settle_purchase_offline
 from rondo.services.clients.actions import find_replayed_action
 from rondo.services.clients.directory import get_active_membership
-from rondo.services.locking import lock_membership
+from rondo.services.locking import lock_active_membership, lock_membership
 from rondo.services.shop.purchases import get_accessible_purchase
 
 
@@ -28,7 +28,7 @@ async def record_desk_sale(
     membership = await get_active_membership(
         transaction, coach.get_studio(None).studio_id, client_id
     )
-    await lock_membership(transaction, membership.id)
+    await lock_active_membership(transaction, membership.id)
     if action := await find_replayed_action(transaction, membership.id, idempotency_key):
         if action.purchase_id is None:
             raise ConflictError("idempotency_key_reused", "Idempotency-Key names another action")

@@ -14,6 +14,7 @@ from rondo.models.client_actions import ClientActionKind
 from rondo.models.purchases import PaymentKind, Purchase, PurchaseStatus
 from rondo.models.refunds import Refund, RefundMethod, Withdrawal, WithdrawalStatus
 from rondo.schemas.back_office import RefundRequest
+from rondo.schemas.subscriptions import EndSubscriptionRequest
 from rondo.services.access import Caller
 from rondo.services.back_office.audit_log import log_purchase_action
 from rondo.services.billing.attempts import (
@@ -21,11 +22,15 @@ from rondo.services.billing.attempts import (
     find_pending_attempt,
     withdraw_attempt,
 )
-from rondo.services.billing.endings import end_subscription_now
+from rondo.services.billing.endings import end_subscription_as_coach
 from rondo.services.billing.grants import find_purchase_entitlement
+from rondo.services.billing.management import read_managed_subscription
 from rondo.services.billing.notices import notify_client
 from rondo.services.billing.outcomes import find_live_subscription
-from rondo.services.billing.subscription_state import check_no_unknown_charge, update_status
+from rondo.services.billing.subscription_state import (
+    has_ended,
+    update_status,
+)
 from rondo.services.bookings.locks import lock_membership_with_events
 from rondo.services.bookings.release import release_future_bookings
 from rondo.services.locking import lock_membership
@@ -72,7 +77,11 @@ async def refund_purchase(
         attempt = await find_pending_attempt(transaction, purchase)
         if attempt is not None and not await withdraw_attempt(transaction, attempt):
             raise ConflictError("refund_debit_at_bank", "The bank already has the purchase's debit")
-        revoked_credits = await revoke_purchase(transaction, purchase, request.ends_subscription)
+        revoked_credits = await revoke_purchase(transaction, purchase)
+        if request.ends_subscription and purchase.subscription_id is not None:
+            await end_refunded_subscription(
+                transaction, coach, purchase.subscription_id, request.reason
+            )
         await log_purchase_action(
             transaction,
             purchase,
@@ -101,9 +110,7 @@ def choose_refund_method(
     return requested_method or methods[0]
 
 
-async def revoke_purchase(
-    transaction: Transaction, purchase: Purchase, ends_subscription: bool
-) -> int:
+async def revoke_purchase(transaction: Transaction, purchase: Purchase) -> int:
     """Takes back what the purchase gave. Returns the number of credits revoked."""
     purchase.owed_since = purchase.next_retry_on = None
     await transaction.session.execute(
@@ -111,10 +118,6 @@ async def revoke_purchase(
         .where(Withdrawal.purchase_id == purchase.id)
         .values(status=WithdrawalStatus.REFUNDED)
     )
-    subscription = await find_live_subscription(transaction, purchase)
-    if subscription is not None and ends_subscription:
-        await check_no_unknown_charge(transaction, subscription)
-        await end_subscription_now(transaction, subscription)
     entitlement = await find_purchase_entitlement(transaction, purchase)
     if entitlement is None:
         return 0
@@ -129,6 +132,14 @@ async def revoke_purchase(
         if entitlement.credits_total is None
         else entitlement.credits_total - entitlement.credits_used
     )
+
+
+async def end_refunded_subscription(
+    transaction: Transaction, coach: Caller, subscription_id: UUID, reason: str
+) -> None:
+    managed = await read_managed_subscription(transaction, coach, subscription_id)
+    if not has_ended(managed.subscription, managed.today):
+        await end_subscription_as_coach(transaction, managed, EndSubscriptionRequest(reason=reason))
 
 
 async def complete_refund(transaction: Transaction, refund: Refund, purchase: Purchase) -> None:

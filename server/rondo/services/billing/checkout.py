@@ -20,7 +20,7 @@ from rondo.services.billing.attempts import (
 )
 from rondo.services.billing.purchase_rows import insert_period_purchase, insert_product_purchase
 from rondo.services.billing.subscription_state import build_calendar, update_dates
-from rondo.services.locking import lock_membership
+from rondo.services.locking import lock_active_membership
 from rondo.services.shop.availability import get_purchasable_product
 from rondo.services.shop.payment_methods import get_studio_date
 
@@ -61,10 +61,7 @@ async def lock_buyer(transaction: Transaction, client: Caller, product_id: UUID)
     access = client.studios.get(studio_id) if studio_id else None
     if access is None or access.membership_id is None:
         raise NotFoundError("Product")
-    membership = await lock_membership(transaction, access.membership_id)
-    if membership.ended_at is not None:
-        raise NotFoundError("Product")
-    return membership
+    return await lock_active_membership(transaction, access.membership_id)
 
 
 async def find_replayed_purchase(

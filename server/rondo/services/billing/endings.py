@@ -2,26 +2,24 @@
 
 from uuid import UUID
 
-from sqlalchemy import exists, or_, select, update
+from sqlalchemy import exists, select, update
 
 from rondo.context import Context, Transaction
 from rondo.models.client_actions import ClientActionKind
 from rondo.models.entitlements import Entitlement
-from rondo.models.purchases import PaymentKind, Purchase, PurchaseStatus
-from rondo.models.studios import Membership, Studio
+from rondo.models.purchases import PaymentKind, Purchase
+from rondo.models.studios import Studio
 from rondo.models.subscriptions import ENDED_STATUSES, Subscription, SubscriptionStatus
 from rondo.schemas.subscriptions import EndingPreview, EndSubscriptionRequest
-from rondo.services.billing.attempts import find_pending_attempt, withdraw_attempt
 from rondo.services.billing.cancellations import calculate_period_end, schedule_end
 from rondo.services.billing.due_dates import find_ids_due_today
-from rondo.services.billing.grants import find_purchase_entitlement
 from rondo.services.billing.management import (
     ManagedSubscription,
     announce_released_bookings,
     log_coach_action,
 )
 from rondo.services.billing.notices import notify_client, notify_coach
-from rondo.services.billing.realignment import list_future_bookings
+from rondo.services.billing.realignment import list_future_bookings, plan_realignment
 from rondo.services.billing.subscription_state import (
     HAS_PENDING_PAYMENT,
     HAS_UNBILLED_PERIOD,
@@ -48,6 +46,8 @@ async def end_subscription_now(
     transaction: Transaction,
     subscription: Subscription,
     status: SubscriptionStatus = SubscriptionStatus.CANCELLED,
+    *,
+    keeps_billed_bookings: bool = False,
 ) -> int:
     """Stops billing and releases the future bookings, whose number it returns."""
     if subscription.status in ENDED_STATUSES:
@@ -56,7 +56,11 @@ async def end_subscription_now(
     subscription.status = status
     subscription.ends_on = min(subscription.ends_on or today, today)
     subscription.expires_on = None
-    bookings = [booking for booking, _, _ in await list_future_bookings(transaction, subscription)]
+    bookings = [
+        booking
+        for booking, entitlement, _ in await list_future_bookings(transaction, subscription)
+        if not (keeps_billed_bookings and entitlement.purchase_id)
+    ]
     await release_bookings(transaction, bookings, refund_credit=True)
     await transaction.session.execute(
         update(Entitlement)
@@ -81,53 +85,17 @@ async def close_owed_periods(transaction: Transaction, subscription: Subscriptio
             purchase.owed_since = None
 
 
-async def stop_membership_billing(transaction: Transaction, membership: Membership) -> None:
-    """Ends every subscription, retry and unsent debit of a deleted client or a closed studio."""
-    session = transaction.session
-    subscriptions = await session.scalars(
-        select(Subscription)
-        .where(Subscription.membership_id == membership.id, IS_LIVE)
-        .execution_options(populate_existing=True)
-    )
-    for subscription in subscriptions:
-        await end_subscription_now(transaction, subscription)
-    purchases = await session.scalars(
-        select(Purchase)
-        .where(
-            Purchase.membership_id == membership.id,
-            or_(Purchase.status == PurchaseStatus.PENDING, Purchase.next_retry_on.is_not(None)),
-        )
-        .execution_options(populate_existing=True)
-    )
-    for purchase in purchases:
-        purchase.next_retry_on = None
-        await stop_unsent_debit(transaction, purchase)
-
-
-async def stop_unsent_debit(transaction: Transaction, purchase: Purchase) -> None:
-    """The amount stays owed if the client used any of the credits."""
-    attempt = await find_pending_attempt(transaction, purchase)
-    if attempt is None or not await withdraw_attempt(transaction, attempt):
-        return
-    purchase.status = PurchaseStatus.FAILED
-    if entitlement := await find_purchase_entitlement(transaction, purchase):
-        entitlement.revoked_at = transaction.now
-        if entitlement.credits_used > 0:
-            purchase.owed_since = purchase.owed_since or transaction.now
-
-
 async def build_ending_preview(
     transaction: Transaction, managed: ManagedSubscription
 ) -> EndingPreview:
     check_not_ended(managed.subscription, managed.today)
     period_end = calculate_period_end(managed)
-    class_dates = [
-        day for _, _, day in await list_future_bookings(transaction, managed.subscription)
-    ]
+    bookings = await list_future_bookings(transaction, managed.subscription)
+    plan = await plan_realignment(transaction, managed.subscription, managed.calendar, period_end)
     return EndingPreview(
         period_ends_on=period_end,
-        released_booking_count_now=len(class_dates),
-        released_booking_count_at_period_end=sum(day >= period_end for day in class_dates),
+        released_booking_count_now=len(bookings),
+        released_booking_count_at_period_end=len(plan.releases),
     )
 
 
@@ -180,7 +148,10 @@ async def end_due_subscription(context: Context, subscription_id: UUID) -> None:
         if due_on is None or due_on > await get_studio_date(transaction, subscription.studio_id):
             return
         status = SubscriptionStatus.EXPIRED if is_expiring else SubscriptionStatus.CANCELLED
-        released_count = await end_subscription_now(transaction, subscription, status)
+        # After the last period, a billed booking is one whose class the coach moved.
+        released_count = await end_subscription_now(
+            transaction, subscription, status, keeps_billed_bookings=not is_expiring
+        )
         await announce_released_bookings(transaction, subscription, released_count)
         if is_expiring:
             await notify_client(

@@ -1,6 +1,7 @@
 """Creates the entitlements that purchases and subscription periods give."""
 
 from datetime import timedelta
+from uuid import UUID
 
 from sqlalchemy import select
 
@@ -54,6 +55,20 @@ async def grant_purchase(transaction: Transaction, purchase: Purchase) -> None:
     entitlement = build_entitlement(transaction, purchase, validity)
     entitlement.purchase_id = purchase.id
     await transaction.insert_row(entitlement)
+
+
+async def restore_entitlement(
+    transaction: Transaction, entitlement: Entitlement, studio_id: UUID
+) -> None:
+    """A pack that expired while it was revoked gets back the days that it had left."""
+    revoked_at, entitlement.revoked_at = entitlement.revoked_at, None
+    if revoked_at is None or entitlement.subscription_id is not None:
+        return
+    studio = await transaction.session.get_one(Studio, studio_id)
+    revoked_on = get_local_date(revoked_at, studio.timezone)
+    today = get_local_date(transaction.now, studio.timezone)
+    if revoked_on <= entitlement.valid_until < today:
+        entitlement.valid_until += today - revoked_on
 
 
 async def grant_period(

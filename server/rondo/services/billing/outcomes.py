@@ -9,7 +9,11 @@ from rondo.models.purchases import (
     PurchaseStatus,
 )
 from rondo.models.subscriptions import ENDED_STATUSES, Subscription
-from rondo.services.billing.grants import find_purchase_entitlement, grant_purchase
+from rondo.services.billing.grants import (
+    find_purchase_entitlement,
+    grant_purchase,
+    restore_entitlement,
+)
 from rondo.services.billing.notices import notify_client, notify_coach
 from rondo.services.billing.subscription_state import load_subscription, update_status
 from rondo.services.billing.transitions import GRACE_PERIOD, get_next_retry_date
@@ -55,7 +59,7 @@ async def apply_payment_success(
     if entitlement is None:
         await grant_purchase(transaction, purchase)
     else:
-        entitlement.revoked_at = None
+        await restore_entitlement(transaction, entitlement, purchase.studio_id)
     subscription = await find_live_subscription(transaction, purchase)
     if subscription is not None:
         await update_status(transaction, subscription)

@@ -71,6 +71,8 @@ async def plan_realignment(
     plan = Realignment(await load_period_entitlements(transaction, subscription), [], [])
     displaced_bookings = []
     for booking, source, day in await list_future_bookings(transaction, subscription):
+        if is_moved_from_billed_period(source, day) and not calendar.is_paused_on(day):
+            continue
         is_bookable = not calendar.is_paused_on(day) and (ends_on is None or day < ends_on)
         target = plan.entitlements.get(calendar.count_started_periods(day) - 1)
         if not is_bookable or target is not source:
@@ -85,6 +87,11 @@ async def plan_realignment(
         else:
             plan.releases.append(booking)
     return plan
+
+
+def is_moved_from_billed_period(source: Entitlement, day: date) -> bool:
+    """Moving a class keeps its bookings, and with them the credit that the client paid for."""
+    return source.purchase_id is not None and not source.valid_from <= day <= source.valid_until
 
 
 def has_credit_left(entitlement: Entitlement, used_count: int) -> bool:

@@ -16,7 +16,7 @@ from rondo.services.locking import lock_membership
 def change_subscription_method(subscription: Subscription, method: PaymentMethod) -> None:
     """Applies from the next billing or retry. The caller holds the membership lock."""
     if subscription.status in ENDED_STATUSES:
-        raise ConflictError("subscription_ended", "The subscription has ended")
+        raise ConflictError("subscription_already_ended", "The subscription has ended")
     # A free subscription stays without a method, so it never keeps one from being removed.
     if subscription.price_cents > 0:
         subscription.payment_method_id = method.id

@@ -148,7 +148,7 @@ def has_ended(subscription: Subscription, today: date) -> bool:
 
 def check_not_ended(subscription: Subscription, today: date) -> None:
     if has_ended(subscription, today):
-        raise ConflictError("subscription_ended", "The subscription has ended")
+        raise ConflictError("subscription_already_ended", "The subscription has ended")
 
 
 async def check_no_unknown_charge(transaction: Transaction, subscription: Subscription) -> None:

@@ -10,7 +10,7 @@ from rondo.models.bookings import Booking, BookingStatus
 from rondo.models.events import Event
 from rondo.models.studios import Membership
 from rondo.models.waitlist import WaitlistEntry
-from rondo.services.locking import lock_events, lock_memberships
+from rondo.services.locking import lock_events, lock_membership, lock_memberships
 
 # A cancellation without refund has freed its spot but still holds its credit.
 HOLDS_SPOT_OR_CREDIT = or_(Booking.status != BookingStatus.CANCELLED, Booking.holds_credit)
@@ -45,28 +45,40 @@ async def lock_events_and_clients(
 
 
 async def lock_membership_with_events(transaction: Transaction, membership_id: UUID) -> Membership:
-    """Locks the membership after the future events that it has booked or is waiting for."""
+    await lock_memberships_with_events(transaction, [membership_id])
+    # Holds the lock already. This reads the row, or raises if a claim has merged it meanwhile.
+    return await lock_membership(transaction, membership_id)
+
+
+async def lock_memberships_with_events(
+    transaction: Transaction, membership_ids: Collection[UUID], *, include_past: bool = False
+) -> None:
+    """Locks the memberships after the future events that they have booked or are waiting for."""
     connection = await transaction.session.connection()
-    event_ids = await find_future_event_ids(transaction, membership_id)
+    event_ids = await find_event_ids(transaction, membership_ids, include_past)
     while True:
-        # The client can book another event until the membership is locked. Locking that event
+        # A client can book another event until the membership is locked. Locking that event
         # afterwards would break the lock order, so the savepoint releases the locks for a retry.
         savepoint = await connection.begin_nested()
-        await lock_events_and_clients(transaction, event_ids, [membership_id])
-        current_event_ids = await find_future_event_ids(transaction, membership_id)
+        await lock_events_and_clients(transaction, event_ids, membership_ids)
+        current_event_ids = await find_event_ids(transaction, membership_ids, include_past)
         if current_event_ids <= event_ids:
             await savepoint.commit()
-            return await transaction.session.get_one(Membership, membership_id)
+            return
         await savepoint.rollback()
         event_ids |= current_event_ids
 
 
-async def find_future_event_ids(transaction: Transaction, membership_id: UUID) -> set[UUID]:
-    future_events = select(Event.id).where(Event.start_at > transaction.now)
-    booked_events = future_events.join(Booking).where(
-        Booking.membership_id == membership_id, Booking.status != BookingStatus.CANCELLED
+async def find_event_ids(
+    transaction: Transaction, membership_ids: Collection[UUID], include_past: bool
+) -> set[UUID]:
+    events = select(Event.id)
+    if not include_past:
+        events = events.where(Event.start_at > transaction.now)
+    booked_events = events.join(Booking).where(
+        Booking.membership_id.in_(membership_ids), Booking.status != BookingStatus.CANCELLED
     )
-    awaited_events = future_events.join(WaitlistEntry).where(
-        WaitlistEntry.membership_id == membership_id
+    awaited_events = events.join(WaitlistEntry).where(
+        WaitlistEntry.membership_id.in_(membership_ids)
     )
     return set(await transaction.session.scalars(union(booked_events, awaited_events)))

@@ -22,7 +22,7 @@ from rondo.services.bookings.standing_attempts import (
     select_due_attempts,
 )
 from rondo.services.dates import get_week_start
-from rondo.services.locking import lock_events, lock_membership
+from rondo.services.locking import lock_active_membership, lock_events, lock_membership
 
 
 async def find_standing_booking(
@@ -50,7 +50,7 @@ async def start_standing_booking(
     )
     locked_ids = {event_id, *window_event_ids}
     await lock_events(transaction, locked_ids)
-    membership = await lock_membership(transaction, membership_id)
+    membership = await lock_active_membership(transaction, membership_id)
     check_upcoming(first_event, transaction.now)
     standing_booking = await save_standing_booking(transaction, first_event, membership_id)
     due_attempts = await session.execute(

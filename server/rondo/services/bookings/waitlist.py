@@ -20,13 +20,13 @@ from rondo.services.bookings.spots import (
     take_spot,
 )
 from rondo.services.bookings.usability import find_booking_options
-from rondo.services.locking import lock_events, lock_membership
+from rondo.services.locking import lock_active_membership, lock_events
 
 
 async def join_waitlist(transaction: Transaction, event_id: UUID, membership_id: UUID) -> None:
     """Joining again keeps the position. No entitlement is needed until a spot is free."""
     (event,) = await lock_events(transaction, [event_id])
-    await lock_membership(transaction, membership_id)
+    await lock_active_membership(transaction, membership_id)
     check_upcoming(event, transaction.now)
     if await has_live_booking(transaction, event_id, membership_id):
         raise build_duplicate_error(event)

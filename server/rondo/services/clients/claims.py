@@ -6,7 +6,7 @@ so learn the name and phone number of its account.
 
 from uuid import UUID
 
-from sqlalchemy import delete, select, union, update
+from sqlalchemy import delete, select, update
 from sqlalchemy.orm import aliased
 
 from rondo.context import Transaction
@@ -21,7 +21,7 @@ from rondo.models.studios import Membership
 from rondo.models.subscriptions import Subscription
 from rondo.models.users import User
 from rondo.models.waitlist import WaitlistEntry
-from rondo.services.bookings.locks import lock_events_and_clients
+from rondo.services.bookings.locks import lock_memberships_with_events
 from rondo.services.bookings.release import release_bookings
 from rondo.services.clients.records import get_or_create_record, lock_client_directory
 
@@ -36,7 +36,7 @@ MOVED_MODELS = (
     WaitlistEntry,
 )
 
-IS_LIVE = Booking.status != BookingStatus.CANCELLED
+IS_LIVE_BOOKING = Booking.status != BookingStatus.CANCELLED
 
 
 async def claim_client_records(transaction: Transaction, user: User) -> None:
@@ -71,15 +71,8 @@ async def merge_memberships(
     """
     if not pairs:
         return
-    source_ids = [source.id for source, _ in pairs]
-    event_ids = await transaction.session.scalars(
-        union(
-            select(Booking.event_id).where(Booking.membership_id.in_(source_ids)),
-            select(WaitlistEntry.event_id).where(WaitlistEntry.membership_id.in_(source_ids)),
-        )
-    )
     membership_ids = [membership.id for pair in pairs for membership in pair]
-    await lock_events_and_clients(transaction, list(event_ids), membership_ids)
+    await lock_memberships_with_events(transaction, membership_ids, include_past=True)
     for source, target in pairs:
         await delete_redundant_waitlist_entries(transaction, source.id, target.id)
         await release_duplicate_bookings(transaction, source.id, target.id)
@@ -93,7 +86,7 @@ async def delete_redundant_waitlist_entries(
     """A client who is booked does not wait, and one who waits twice keeps the earlier entry."""
     membership_ids = (source_id, target_id)
     booked_event_ids = select(Booking.event_id).where(
-        Booking.membership_id.in_(membership_ids), IS_LIVE
+        Booking.membership_id.in_(membership_ids), IS_LIVE_BOOKING
     )
     earlier = aliased(WaitlistEntry)
     earlier_entries = select(earlier.id).where(
@@ -115,7 +108,7 @@ async def release_duplicate_bookings(
     """A client who holds two spots in one class keeps one and gets the other credit back."""
     bookings = await transaction.session.scalars(
         select(Booking)
-        .where(Booking.membership_id.in_((source_id, target_id)), IS_LIVE)
+        .where(Booking.membership_id.in_((source_id, target_id)), IS_LIVE_BOOKING)
         # The first of each event is kept: an attended one, else a free one, else the older one.
         .order_by(
             Booking.status != BookingStatus.ATTENDED, Booking.holds_credit, Booking.created_at

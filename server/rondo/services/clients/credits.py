@@ -20,7 +20,7 @@ from rondo.services.access import Caller
 from rondo.services.clients.actions import find_replayed_action
 from rondo.services.clients.directory import get_active_membership
 from rondo.services.dates import get_local_date
-from rondo.services.locking import lock_membership
+from rondo.services.locking import lock_active_membership
 from rondo.services.notifications.messages import render_message
 from rondo.services.notifications.outbox import notify_users
 
@@ -51,9 +51,9 @@ async def lock_entitlement(
     membership = await transaction.session.get(Membership, entitlement.membership_id)
     if membership is None or membership.studio_id not in coach.studios:
         raise NotFoundError("Entitlement")
-    await lock_membership(transaction, membership.id)
+    await lock_active_membership(transaction, membership.id)
     entitlement = await transaction.session.get(Entitlement, entitlement_id, populate_existing=True)
-    if entitlement is None or membership.ended_at is not None:
+    if entitlement is None:
         raise NotFoundError("Entitlement")
     return entitlement, membership
 
@@ -114,7 +114,7 @@ async def grant_credits(
     """Creates a balance that belongs to no product and is valid for every category."""
     studio_id = coach.get_studio(None).studio_id
     membership = await get_active_membership(transaction, studio_id, client_id)
-    await lock_membership(transaction, membership.id)
+    await lock_active_membership(transaction, membership.id)
     if action := await find_replayed_action(transaction, membership.id, idempotency_key):
         return action
     today = get_today(transaction, coach)

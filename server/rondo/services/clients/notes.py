@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, select, update
 
 from rondo.context import Transaction
 from rondo.models.client_actions import ClientAction, ClientActionKind
@@ -37,8 +37,11 @@ async def save_note(
 
 
 async def erase_client_notes(transaction: Transaction, user_id: UUID) -> None:
-    """Deletes what each coach kept about `user_id`, whose account is being deleted."""
+    """Erases what each coach wrote about `user_id`, whose account is being deleted."""
     membership_ids = select(Membership.id).where(Membership.client_id == user_id)
     await transaction.session.execute(
         delete(ClientRecord).where(ClientRecord.membership_id.in_(membership_ids))
+    )
+    await transaction.session.execute(
+        update(ClientAction).where(ClientAction.membership_id.in_(membership_ids)).values(reason="")
     )

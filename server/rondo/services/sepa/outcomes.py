@@ -9,7 +9,9 @@ from rondo.context import Context, Transaction
 from rondo.errors import ConflictError, NotFoundError
 from rondo.models.purchases import PaymentAttempt, Purchase
 from rondo.models.sepa import DebitStatus, DirectDebit, SepaBatch, SepaMandate
+from rondo.models.studios import Membership
 from rondo.schemas.sepa_returns import ReturnAction, ReturnRequest
+from rondo.services.billing.membership_endings import stop_unsent_debit
 from rondo.services.billing.outcomes import apply_payment_failure, apply_payment_success
 from rondo.services.locking import lock_membership
 from rondo.services.sepa.debits import HAS_DISABLED_MANDATE
@@ -66,6 +68,11 @@ async def fail_uncollectable_debit(context: Context, debit_id: UUID) -> None:
     async with context.begin_transaction() as transaction:
         debit = await lock_debit(transaction, debit_id)
         if debit.status is not DebitStatus.READY:
+            return
+        purchase = await transaction.session.get_one(Purchase, debit.purchase_id)
+        membership = await transaction.session.get_one(Membership, purchase.membership_id)
+        if membership.ended_at is not None:
+            await stop_unsent_debit(transaction, purchase)
             return
         debit.status = DebitStatus.WITHDRAWN
         attempt = await transaction.session.get_one(PaymentAttempt, debit.attempt_id)

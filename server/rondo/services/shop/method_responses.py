@@ -38,6 +38,7 @@ async def build_method_responses(
     return [
         PaymentMethodResponse(
             id=method.id,
+            user_id=method.user_id,
             kind=method.kind,
             label=method.label,
             last4=method.last4,

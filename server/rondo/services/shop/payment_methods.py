@@ -96,6 +96,8 @@ async def erase_payment_methods(transaction: Transaction, user_id: UUID) -> None
             exp_month=None,
             exp_year=None,
             is_default=False,
+            # Keeps a debit from being collected when a discarded batch hands it back.
+            disabled_at=transaction.now,
             removed_at=transaction.now,
         )
     )
