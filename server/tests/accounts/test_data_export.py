@@ -1,3 +1,5 @@
+from rondo.models.base import Base
+from rondo.services.accounts.data_export import EXPORTED_COLUMNS
 from tests.support.accounts import IBAN, book_event, sign_mandate
 from tests.support.shop import buy_product
 
@@ -30,7 +32,7 @@ async def test_client_export_holds_nothing_of_another_client(api, factory, coach
     export = (await get_export(api, client)).json()
 
     filled_sections = {name for name, section in export.items() if section}
-    assert filled_sections == {"exportedAt", "profile", "memberships"}
+    assert filled_sections == {"exportedAt", "profile", "memberships", "sessions"}
 
 
 async def test_export_holds_no_secret(api, factory, coach, client):
@@ -50,3 +52,40 @@ async def test_coach_export_holds_only_the_own_studio(api, factory, coach):
     export = (await get_export(api, coach)).json()
 
     assert [event["title"] for event in export["classes"]] == ["Core Pilates"]
+
+
+async def test_client_export_holds_a_withdrawal_and_its_refund(api, factory, coach, client):
+    product = await factory.create_product(client.studio)
+    await buy_product(api, client, product, await factory.create_card(client))
+    (purchase,) = (await get_export(api, client)).json()["purchases"]
+    path = f"/purchases/{purchase['id']}"
+    await api.post(f"{path}/withdrawal", headers=client.headers)
+    await api.post(f"{path}/refund", json={"reason": "Moved away"}, headers=coach.headers)
+
+    export = (await get_export(api, client)).json()
+
+    assert [row["status"] for row in export["withdrawals"]] == ["refunded"]
+    assert [(row["purchaseId"], row["method"]) for row in export["refunds"]] == [
+        (purchase["id"], "card")
+    ]
+    assert [row["reason"] for row in export["coachActions"]] == ["Moved away"]
+
+
+def test_every_table_is_exported_or_listed_as_an_exception():
+    exported_names = {model.__tablename__ for model in EXPORTED_COLUMNS}
+
+    assert Base.metadata.tables.keys() - exported_names == {
+        # Exported by statements of their own.
+        "calendar_feeds",
+        "email_opt_outs",
+        # The coach's private notes and uploads.
+        "client_imports",
+        "client_records",
+        # Secrets, queues and counters.
+        "credit_expiry_notices",
+        "one_time_codes",
+        "queued_emails",
+        "rate_limit_counters",
+        "receipt_counters",
+        "standing_attempts",
+    }

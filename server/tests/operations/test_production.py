@@ -8,10 +8,7 @@ from datetime import UTC, datetime, timedelta
 
 import httpx
 import pytest
-from aiosmtpd.controller import Controller
-from aiosmtpd.handlers import Message
 from alembic import command
-from cryptography.fernet import Fernet
 from sqlalchemy import make_url, select
 from sqlalchemy.ext.asyncio import create_async_engine
 
@@ -21,21 +18,13 @@ from dev.databases import (
     drop_database,
     execute_maintenance_sql,
 )
-from dev.environment import SERVER_DIRECTORY, create_dev_settings
+from dev.environment import SERVER_DIRECTORY
 from dev.seed.accounts import sign_up
 from dev.seed.sample_data import CREDITOR, PASSWORD
 from rondo.database import build_async_url
 from rondo.models.base import Base
-from tests.support.processes import find_free_port, is_listening, run_python, wait_until
-
-
-class Inbox(Message):
-    def __init__(self):
-        super().__init__()
-        self.subjects = []
-
-    def handle_message(self, message):
-        self.subjects.append(message["Subject"])
+from tests.support.processes import is_listening, run_python, wait_until
+from tests.support.production import Inbox, build_production_environment, run_smtp_server
 
 
 @dataclass
@@ -63,33 +52,18 @@ async def create_empty_database():
 @pytest.fixture(scope="module")
 async def deployment(create_empty_database, tmp_path_factory):
     database_url = await create_empty_database()
-    smtp_server = Controller(Inbox(), hostname="127.0.0.1", port=find_free_port(), ready_timeout=30)
-    api_port = find_free_port()
-    api_url = f"http://127.0.0.1:{api_port}"
-    environment = {
-        "DATABASE_URL": database_url,
-        "REDIS_URL": create_dev_settings(database_url).redis_url,
-        "REDIS_KEY_PREFIX": make_url(database_url).database,
-        "PUBLIC_URL": api_url,
-        "API_PORT": str(api_port),
-        "SESSION_SECRET": Fernet.generate_key().decode(),
-        "IBAN_ENCRYPTION_KEYS": Fernet.generate_key().decode(),
-        "UPLOAD_DIRECTORY": str(tmp_path_factory.mktemp("uploads")),
-        "SMTP_HOST": "127.0.0.1",
-        "SMTP_PORT": str(smtp_server.port),
-        "SMTP_SECURITY": "none",
-        "SMTP_SENDER_ADDRESS": "hello@example.com",
-    }
-    async with run_python(["-m", "alembic", "upgrade", "head"], **environment) as migration:
-        assert await migration.wait() == 0
-    smtp_server.start()
-    async with (
-        run_python(["-m", "rondo.production", "api"], **environment),
-        httpx.AsyncClient(base_url=api_url, timeout=60) as http_client,
-    ):
-        await wait_until(lambda: is_listening(api_url))
-        yield Deployment(environment, http_client, smtp_server.handler)
-    smtp_server.stop()
+    upload_directory = tmp_path_factory.mktemp("uploads")
+    with run_smtp_server() as smtp_server:
+        environment = build_production_environment(database_url, smtp_server.port, upload_directory)
+        api_url = environment["PUBLIC_URL"]
+        async with run_python(["-m", "alembic", "upgrade", "head"], **environment) as migration:
+            assert await migration.wait() == 0
+        async with (
+            run_python(["-m", "rondo.production", "api"], **environment),
+            httpx.AsyncClient(base_url=api_url, timeout=60) as http_client,
+        ):
+            await wait_until(lambda: is_listening(api_url))
+            yield Deployment(environment, http_client, smtp_server.handler)
 
 
 @pytest.fixture(scope="module")
