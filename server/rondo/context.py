@@ -12,7 +12,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from rondo.adapters.card_processor import CardProcessor
 from rondo.adapters.clock import Clock
 from rondo.adapters.file_storage import FileStorage
-from rondo.adapters.live_updates import LiveUpdate, publish_live_updates
+from rondo.adapters.live_updates import LiveUpdate, LiveUpdatePublisher
 from rondo.adapters.mailer import Mailer
 from rondo.database import create_engine
 from rondo.settings import Settings
@@ -62,6 +62,7 @@ class Context:
             socket_timeout=REDIS_TIMEOUT_SECONDS,
             retry=Retry(NoBackoff(), retries=1),
         )
+        self.publisher = LiveUpdatePublisher(self.redis)
 
     @asynccontextmanager
     async def begin_transaction(self) -> AsyncIterator[Transaction]:
@@ -70,8 +71,9 @@ class Context:
             transaction = Transaction(session, self.adapters.clock.get_now(), self.settings)
             yield transaction
         unique_updates = dict.fromkeys(transaction.live_updates)
-        await publish_live_updates(self.redis, self.settings.redis_key_prefix, unique_updates)
+        self.publisher.queue_updates(self.settings.redis_key_prefix, unique_updates)
 
     async def close(self) -> None:
+        await self.publisher.wait_until_published()
         await self.engine.dispose()
         await self.redis.aclose()

@@ -1,9 +1,12 @@
 import asyncio
+from collections.abc import Sequence
 from functools import cache
+from typing import Any
 from uuid import UUID
 
 import structlog
 from celery import Celery
+from kombu import Queue
 
 from rondo.context import Adapters, Context
 from rondo.settings import Settings
@@ -34,6 +37,8 @@ def create_worker(settings: Settings, adapters: Adapters) -> Celery:
                 except Exception:
                     # One failing row must not block the others. The next scan finds it again.
                     logger.exception("job_failed", job_name=job_name, row_id=row_id)
+            # The event loop does not run between tasks.
+            await context.publisher.wait_until_published()
 
         runner.run(process_each_id())
 
@@ -44,8 +49,18 @@ def create_worker(settings: Settings, adapters: Adapters) -> Celery:
         for offset in range(0, len(row_ids), IDS_PER_TASK):
             process_ids.delay(job_name, row_ids[offset : offset + IDS_PER_TASK])
 
+    # Workers take from the queues in turn, so one job's backlog does not hold up another job.
+    # A scan waits behind its own job's tasks, so it does not enqueue their ids again.
+    queue_names = {job_name: f"{settings.redis_key_prefix}:{job_name}" for job_name in jobs}
+
+    def route_task(
+        _task_name: str, arguments: Sequence[Any], *_: object, **__: object
+    ) -> dict[str, str]:
+        return {"queue": queue_names[arguments[0]]}
+
     celery.conf.update(
-        task_default_queue=f"{settings.redis_key_prefix}:jobs",
+        task_queues=[Queue(name, routing_key=name) for name in queue_names.values()],
+        task_routes=[route_task],
         task_ignore_result=True,
         worker_prefetch_multiplier=1,
         broker_connection_retry_on_startup=True,
