@@ -25,11 +25,13 @@ class Booking(Entity):
             unique=True,
             postgresql_where=text("status <> 'cancelled'"),
         ),
+        # Attendance counts and Insights read this index alone.
+        Index(None, "event_id", "status", postgresql_include=["membership_id"]),
         UniqueConstraint("membership_id", "idempotency_key"),
         CheckConstraint("complimentary = (entitlement_id IS NULL)", name="entitlement_required"),
     )
 
-    event_id: Mapped[UUID] = mapped_column(ForeignKey("events.id"), index=True)
+    event_id: Mapped[UUID] = mapped_column(ForeignKey("events.id"))
     membership_id: Mapped[UUID] = mapped_column(ForeignKey("memberships.id"))
     entitlement_id: Mapped[UUID | None] = mapped_column(ForeignKey("entitlements.id"), index=True)
     booked_by: Mapped[UUID] = mapped_column(ForeignKey("users.id"))

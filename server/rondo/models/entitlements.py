@@ -1,7 +1,7 @@
 from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from rondo.models.base import Entity
@@ -18,6 +18,7 @@ class Entitlement(Entity):
             name="credits_used_range",
         ),
         Index(None, "membership_id", "valid_until"),
+        Index(None, "valid_until", postgresql_where=text("subscription_id IS NULL")),
     )
 
     membership_id: Mapped[UUID] = mapped_column(ForeignKey("memberships.id"))

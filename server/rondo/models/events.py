@@ -73,6 +73,7 @@ class Event(EventDetails, Entity):
         UniqueConstraint("series_id", "occurrence_date", deferrable=True, initially="DEFERRED"),
         Index(None, "studio_id", "start_at"),
         Index(None, "category_id", "start_at"),
+        Index(None, "series_id", "start_at"),
     )
 
     studio_id: Mapped[UUID] = mapped_column(ForeignKey("studios.id"))

@@ -22,6 +22,9 @@ class PaymentMethod(Entity):
             unique=True,
             postgresql_where=text("is_default"),
         ),
+        Index(
+            "ix_payment_methods_disabled", "id", postgresql_where=text("disabled_at IS NOT NULL")
+        ),
     )
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)

@@ -21,7 +21,7 @@ class Receipt(Entity):
     __table_args__ = (
         UniqueConstraint("studio_id", "number"),
         UniqueConstraint("purchase_id", "document_index"),
-        Index(None, "studio_id", "issued_at"),
+        Index(None, "studio_id", "issued_on", postgresql_include=["amount_cents"]),
     )
 
     studio_id: Mapped[UUID] = mapped_column(ForeignKey("studios.id"))

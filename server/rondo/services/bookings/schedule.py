@@ -86,7 +86,8 @@ SELECT_EVENTS: Select[*tuple[Any, ...]] = (
         ),
     )
     .select_from(Event)
-    .join(Category, Category.id == Event.category_id)
+    # The studio's condition lets the planner read its few categories once, not once per event.
+    .join(Category, and_(Category.id == Event.category_id, Category.studio_id == Event.studio_id))
     .join(Studio, Studio.id == Event.studio_id)
     .join(User, User.id == Studio.owner_id)
     .outerjoin(

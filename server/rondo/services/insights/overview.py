@@ -79,6 +79,7 @@ async def fetch_class_totals(
         .join(Category, Category.id == Event.category_id)
         .where(
             Event.studio_id == studio.studio_id,
+            Category.studio_id == studio.studio_id,
             Event.status == EventStatus.SCHEDULED,
             Event.start_at.between(get_day_start(first_day, studio.timezone), transaction.now),
         )
