@@ -1,4 +1,5 @@
 from datetime import timedelta
+from functools import lru_cache
 from uuid import UUID
 
 from jose import JWTError, jwt
@@ -9,9 +10,11 @@ from rondo.errors import UnauthenticatedError
 from rondo.models.studios import Membership, Studio
 from rondo.models.users import AuthSession, User
 from rondo.services.access import Caller, StudioAccess
+from rondo.settings import Settings
 
 SESSION_LIFETIME = timedelta(days=730)
 TOKEN_ALGORITHM = "HS256"
+CACHED_TOKEN_COUNT = 10_000
 
 OWNED_STUDIO = Studio.__table__.alias("owned_studio")
 SELECT_CALLER = (
@@ -31,6 +34,20 @@ SELECT_CALLER = (
 )
 
 
+def encode_token(settings: Settings, session_id: UUID) -> str:
+    secret = settings.session_secret.get_secret_value()
+    return jwt.encode({"sid": str(session_id)}, secret, algorithm=TOKEN_ALGORITHM)
+
+
+# Only the signature check is cached. Expiry and revocation are read on every request.
+@lru_cache(maxsize=CACHED_TOKEN_COUNT)
+def decode_session_id(token: str, secret: str) -> UUID:
+    try:
+        return UUID(jwt.decode(token, secret, algorithms=[TOKEN_ALGORITHM])["sid"])
+    except JWTError:
+        raise UnauthenticatedError("unauthenticated", "The session token is invalid") from None
+
+
 async def create_session_token(transaction: Transaction, user_id: UUID) -> str:
     auth_session = await transaction.insert_row(
         AuthSession(
@@ -39,17 +56,12 @@ async def create_session_token(transaction: Transaction, user_id: UUID) -> str:
             expires_at=transaction.now + SESSION_LIFETIME,
         )
     )
-    secret = transaction.settings.session_secret.get_secret_value()
-    return jwt.encode({"sid": str(auth_session.id)}, secret, algorithm=TOKEN_ALGORITHM)
+    return encode_token(transaction.settings, auth_session.id)
 
 
 async def authenticate_token(context: Context, token: str) -> Caller:
     """Loads the caller and all of their studios in one query."""
-    secret = context.settings.session_secret.get_secret_value()
-    try:
-        session_id = UUID(jwt.decode(token, secret, algorithms=[TOKEN_ALGORITHM])["sid"])
-    except JWTError:
-        raise UnauthenticatedError("unauthenticated", "The session token is invalid") from None
+    session_id = decode_session_id(token, context.settings.session_secret.get_secret_value())
     parameters = {"session_id": session_id, "now": context.adapters.clock.get_now()}
     async with context.autocommit_engine.connect() as connection:
         rows = (await connection.execute(SELECT_CALLER, parameters)).all()
