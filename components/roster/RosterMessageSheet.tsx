@@ -7,6 +7,7 @@ import { Checkbox } from '@/components/ui/Checkbox';
 import { Sheet } from '@/components/ui/Sheet';
 import { useFieldRules } from '@/hooks/useFieldRules';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
+import { useIdempotencyKey } from '@/hooks/useIdempotencyKey';
 import { useToast } from '@/hooks/useToast';
 import { useSendRosterMessageMutation, type EventResponse } from '@/services/api/generated';
 
@@ -17,6 +18,7 @@ export function RosterMessageSheet({ event, isOpen, onClose }: Props) {
   const rules = useFieldRules();
   const showToast = useToast();
   const [sendMessage] = useSendRosterMessageMutation();
+  const sendWithKey = useIdempotencyKey();
   const [includeWaitlist, setIncludeWaitlist] = useState(false);
   const form = useForm({ defaultValues: { text: '' } });
   const clientCount = event.bookedCount + (includeWaitlist ? event.waitlistCount : 0);
@@ -28,10 +30,9 @@ export function RosterMessageSheet({ event, isOpen, onClose }: Props) {
 
   const [submit] = useFormSubmit(form, async ({ text }) => {
     const rosterMessageRequest = { text, includeWaitlist };
-    const { recipientCount } = await sendMessage({
-      eventId: event.id,
-      rosterMessageRequest,
-    }).unwrap();
+    const { recipientCount } = await sendWithKey(JSON.stringify(rosterMessageRequest), (key) =>
+      sendMessage({ 'Idempotency-Key': key, eventId: event.id, rosterMessageRequest }).unwrap(),
+    );
     showToast(t('planning.message.sent', { count: recipientCount }));
     resetAndClose();
   });

@@ -4,7 +4,12 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from rondo.models.bookings import BookingStatus
-from rondo.routers.dependencies import ContextDep, OwnedStudioDep, TransactionDep
+from rondo.routers.dependencies import (
+    ContextDep,
+    IdempotencyKeyHeader,
+    OwnedStudioDep,
+    TransactionDep,
+)
 from rondo.schemas.rosters import (
     RosterMessageRequest,
     RosterMessageResponse,
@@ -51,10 +56,13 @@ async def send_roster_message(
     studio: OwnedStudioDep,
     context: ContextDep,
     transaction: TransactionDep,
+    idempotency_key: IdempotencyKeyHeader = None,
 ) -> RosterMessageResponse:
     await check_rate_limit(
         context, "roster_message", studio.studio_id, MAX_MESSAGES_PER_HOUR, timedelta(hours=1)
     )
     event = await get_studio_event(transaction, studio.studio_id, event_id)
-    recipient_count = await rosters.send_roster_message(transaction, event, request)
+    recipient_count = await rosters.send_roster_message(
+        transaction, event, request, idempotency_key
+    )
     return RosterMessageResponse(recipient_count=recipient_count)

@@ -5,7 +5,20 @@ from uuid import UUID
 from rondo.context import Transaction
 from rondo.models.events import Event
 from rondo.models.notifications import NotificationTopic, SubjectKind
-from rondo.services.notifications.outbox import notify_users
+from rondo.services.notifications.messages import MessageValue
+from rondo.services.notifications.outbox import MessageContent, notify_each_user
+
+
+def build_content(events: list[Event], reason: str) -> MessageContent:
+    first_event = events[0]
+    values: dict[str, MessageValue] = {
+        "count": len(events),
+        "title": first_event.title,
+        "start": first_event.start_at,
+        "location": first_event.location,
+        "reason": reason,
+    }
+    return MessageContent(values, SubjectKind.EVENT, first_event.id)
 
 
 async def notify_class_change(
@@ -15,30 +28,21 @@ async def notify_class_change(
     *,
     reason: str = "",
 ) -> None:
-    """Sends each user one message, which names their first affected event and counts the rest."""
+    """Sends each user one message, which names their first affected event and counts the rest.
+
+    The events belong to one studio.
+    """
     events_by_user: dict[UUID, list[Event]] = defaultdict(list)
     for event in sorted(user_ids_by_event, key=lambda event: event.start_at):
         for user_id in set(user_ids_by_event[event]):
             events_by_user[user_id].append(event)
+    if not events_by_user:
+        return
 
-    user_ids_by_message: dict[tuple[Event, int], list[UUID]] = defaultdict(list)
-    for user_id, events in events_by_user.items():
-        user_ids_by_message[events[0], len(events)].append(user_id)
-
-    for (event, event_count), user_ids in user_ids_by_message.items():
-        await notify_users(
-            transaction,
-            user_ids,
-            studio_id=event.studio_id,
-            topic=NotificationTopic.CLASS_CHANGES,
-            message_key=message_key,
-            values={
-                "count": event_count,
-                "title": event.title,
-                "start": event.start_at,
-                "location": event.location,
-                "reason": reason,
-            },
-            subject_kind=SubjectKind.EVENT,
-            subject_id=event.id,
-        )
+    await notify_each_user(
+        transaction,
+        {user_id: build_content(events, reason) for user_id, events in events_by_user.items()},
+        studio_id=next(iter(user_ids_by_event)).studio_id,
+        topic=NotificationTopic.CLASS_CHANGES,
+        message_key=message_key,
+    )

@@ -22,7 +22,8 @@ from rondo.schemas.rosters import (
     RosterResponse,
     RosterWaitlistEntry,
 )
-from rondo.services.notifications.outbox import notify_users
+from rondo.services.idempotency import derive_row_id
+from rondo.services.notifications.outbox import is_message_sent, notify_users
 
 OtherBooking = aliased(Booking)
 OtherEvent = aliased(Event)
@@ -117,7 +118,10 @@ async def get_roster(transaction: Transaction, event: Event) -> RosterResponse:
 
 
 async def send_roster_message(
-    transaction: Transaction, event: Event, request: RosterMessageRequest
+    transaction: Transaction,
+    event: Event,
+    request: RosterMessageRequest,
+    idempotency_key: str | None,
 ) -> int:
     """Returns the number of recipients."""
     roster = await get_roster(transaction, event)
@@ -128,6 +132,9 @@ async def send_roster_message(
         user_ids |= {entry.client_id for entry in roster.waitlist}
     if not user_ids:
         raise ConflictError("roster_empty", f"Event {event.id} has no client to message")
+    message_id = derive_row_id(event.studio_id, idempotency_key)
+    if await is_message_sent(transaction, message_id, user_ids):
+        return len(user_ids)
     await notify_users(
         transaction,
         user_ids,
@@ -137,5 +144,6 @@ async def send_roster_message(
         values={"title": event.title, "start": event.start_at, "text": request.text},
         subject_kind=SubjectKind.EVENT,
         subject_id=event.id,
+        message_id=message_id,
     )
     return len(user_ids)
