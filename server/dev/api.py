@@ -4,6 +4,7 @@ import argparse
 import asyncio
 import os
 import sys
+from pathlib import Path
 
 import httpx
 import structlog
@@ -13,7 +14,7 @@ from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from redis import RedisError
 from redis.asyncio import Redis
-from sqlalchemy import make_url
+from sqlalchemy import exists, make_url, select
 from sqlalchemy.exc import DBAPIError
 
 from dev.databases import (
@@ -30,8 +31,9 @@ from dev.environment import (
     get_state_directory,
 )
 from dev.routes import create_dev_router
-from dev.seed.studio_history import seed_empty_database
+from dev.seed.studio_history import seed_sample_data
 from rondo.main import create_app
+from rondo.models.users import User
 
 
 def create_dev_app(database_url: str) -> FastAPI:
@@ -49,12 +51,23 @@ def create_dev_app(database_url: str) -> FastAPI:
     return app
 
 
+def get_seeding_marker_path(database_url: str) -> Path:
+    """The file exists while the seed runs, so the next start knows that it was interrupted."""
+    return get_state_directory(database_url) / "seeding"
+
+
 async def seed_database(database_url: str) -> None:
     app = create_dev_app(database_url)
     context = app.state.context
-    transport = httpx.ASGITransport(app=app)
-    async with httpx.AsyncClient(transport=transport, base_url="http://seed") as http_client:
-        await seed_empty_database(context, context.adapters.clock, http_client)
+    async with context.begin_transaction() as transaction:
+        has_users = await transaction.session.scalar(select(exists().select_from(User)))
+    if not has_users:
+        print("Seeding Studio Alma. This happens once and takes about half a minute.")
+        get_seeding_marker_path(database_url).touch()
+        transport = httpx.ASGITransport(app=app)
+        async with httpx.AsyncClient(transport=transport, base_url="http://seed") as http_client:
+            await seed_sample_data(context, context.adapters.clock, http_client)
+        get_seeding_marker_path(database_url).unlink()
     await context.close()
 
 
@@ -82,7 +95,7 @@ def main() -> None:
     structlog.configure(wrapper_class=structlog.make_filtering_bound_logger("warning"))
     database_url = create_temporary_database_url() if arguments.temporary else get_database_url()
     asyncio.run(check_services(database_url))
-    if arguments.reset:
+    if arguments.reset or get_seeding_marker_path(database_url).exists():
         asyncio.run(drop_database(database_url))
     try:
         asyncio.run(prepare_database(database_url))

@@ -8,7 +8,7 @@ from zoneinfo import ZoneInfo
 
 import httpx
 from anyascii import anyascii
-from sqlalchemy import delete, exists, select, update
+from sqlalchemy import delete, update
 
 from dev.clock import AdjustableClock
 from dev.jobs import run_due_jobs
@@ -218,13 +218,9 @@ async def add_empty_studio(http_client: httpx.AsyncClient) -> None:
     await sign_up(http_client, "Alex Moreau", "no-studio@example.com")
 
 
-async def seed_empty_database(
+async def seed_sample_data(
     context: Context, clock: AdjustableClock, http_client: httpx.AsyncClient
 ) -> None:
-    async with context.begin_transaction() as transaction:
-        if await transaction.session.scalar(select(exists().select_from(User))):
-            return
-    print("Seeding Studio Alma. This happens once and takes about half a minute.")
     now = datetime.now(UTC)
     clock.set_now(now - timedelta(weeks=HISTORY_WEEKS))
     coach = await sign_up(
