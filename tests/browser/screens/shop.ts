@@ -101,12 +101,14 @@ export const screenCases: ScreenCase[] = [
     name: 'shop-for-class',
     account: 'client',
     path: async (api) => `/shop?eventId=${(await api.get('/events')).items.at(-1).id}`,
+    isStatic: true,
   },
   { name: 'product-pack', account: 'client', path: createProductPath('/products/', 'pack') },
   {
     name: 'product-subscription',
     account: 'client',
     path: createProductPath('/products/', 'subscription'),
+    isStatic: true,
   },
   {
     name: 'checkout-subscription',
@@ -214,7 +216,12 @@ export const screenCases: ScreenCase[] = [
     prepare: (page, t) => page.getByLabel(t('shop.card.number')).fill('5555555555554444'),
   },
   { name: 'catalogue', account: 'coach', emptyAccount: 'newCoach', path: '/catalogue' },
-  { name: 'catalogue-product', account: 'coach', path: createProductPath('/products/', 'pack') },
+  {
+    name: 'catalogue-product',
+    account: 'coach',
+    path: createProductPath('/products/', 'pack'),
+    isStatic: true,
+  },
   { name: 'editor-type', account: 'coach', path: '/product-editor', isStatic: true },
   {
     name: 'editor-terms-pack',
