@@ -189,3 +189,12 @@ async def test_standing_booking_follows_move(api, planner, factory, clock, conte
     await run_due_jobs(context)
 
     assert [(await factory.reload_row(event)).booked_count for event in events] == [1, 1, 1, 1]
+
+
+async def test_new_time_after_a_time_zone_change_keeps_the_weekly_spacing(planner, coach, events):
+    await planner.send_request("PATCH", f"/studios/{coach.studio.id}", timezone="Pacific/Auckland")
+
+    await planner.patch_event(events[0], startAt="2027-01-12T19:00:00Z", scope="following")
+
+    expected_starts = ["01-12 19:00", "01-19 19:00", "01-26 19:00", "02-02 19:00"]
+    assert await planner.list_starts() == expected_starts

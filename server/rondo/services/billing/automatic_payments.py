@@ -34,10 +34,9 @@ from rondo.services.billing.subscription_state import (
     update_dates,
 )
 from rondo.services.billing.transitions import get_next_retry_date
-from rondo.services.dates import get_local_date
+from rondo.services.dates import get_local_date, get_studio_date
 from rondo.services.locking import lock_membership
 from rondo.services.shop.payment_methods import (
-    get_studio_date,
     is_method_chargeable,
     is_method_expired,
 )

@@ -20,9 +20,9 @@ from rondo.services.billing.attempts import (
 )
 from rondo.services.billing.purchase_rows import insert_period_purchase, insert_product_purchase
 from rondo.services.billing.subscription_state import build_calendar, update_dates
+from rondo.services.dates import get_studio_date
 from rondo.services.locking import lock_active_membership
 from rondo.services.shop.availability import get_purchasable_product
-from rondo.services.shop.payment_methods import get_studio_date
 
 
 async def buy_product(

@@ -33,7 +33,7 @@ from rondo.services.billing.subscription_state import (
 )
 from rondo.services.bookings.locks import lock_membership_with_events
 from rondo.services.bookings.release import release_bookings
-from rondo.services.shop.payment_methods import get_studio_date
+from rondo.services.dates import get_studio_date
 
 HAS_RETRY_LEFT = exists().where(
     Purchase.subscription_id == Subscription.id, Purchase.next_retry_on.is_not(None)

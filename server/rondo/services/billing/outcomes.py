@@ -17,8 +17,8 @@ from rondo.services.billing.grants import (
 from rondo.services.billing.notices import notify_client, notify_coach
 from rondo.services.billing.subscription_state import load_subscription, update_status
 from rondo.services.billing.transitions import GRACE_PERIOD, get_next_retry_date
+from rondo.services.dates import get_studio_date
 from rondo.services.notifications.messages import Money
-from rondo.services.shop.payment_methods import get_studio_date
 from rondo.services.shop.receipts import issue_credit_note, issue_receipt
 
 

@@ -19,10 +19,10 @@ from rondo.services.billing.subscription_state import (
     check_not_ended,
     load_calendar,
 )
+from rondo.services.dates import ONE_DAY
 
 MAX_PAUSE_LENGTH = timedelta(days=180)
 MAX_PAUSE_LEAD_TIME = timedelta(days=365)
-ONE_DAY = timedelta(days=1)
 
 
 def has_pause_permission(managed: ManagedSubscription) -> bool:

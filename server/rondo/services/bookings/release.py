@@ -45,8 +45,8 @@ async def release_bookings(
         events_by_id[booking.event_id].booked_count -= 1
     if refund_credit:
         await refund_credits(transaction, [booking for booking in bookings if booking.holds_credit])
+    await fill_free_spots(transaction, events_by_id.values())
     for event in events_by_id.values():
-        await fill_free_spots(transaction, event)
         announce_spots(transaction, event)
 
 

@@ -1,3 +1,5 @@
+from collections import defaultdict
+from collections.abc import Iterable
 from uuid import UUID
 
 from sqlalchemy import delete, select
@@ -53,19 +55,40 @@ async def leave_waitlist(transaction: Transaction, event_id: UUID, membership_id
     )
 
 
-async def fill_free_spots(transaction: Transaction, event: Event) -> None:
-    """Offers the free spots to the waitlist. Requires `lock_events_and_clients` for `event`."""
-    if is_full(event) or event.status is EventStatus.CANCELLED or transaction.now >= event.start_at:
+async def fill_free_spots(transaction: Transaction, events: Iterable[Event]) -> None:
+    """Offers the free spots to the waitlists, in the order of `events`.
+
+    Requires `lock_events_and_clients` for `events`.
+    """
+    open_events = [
+        event
+        for event in events
+        if event.status is EventStatus.SCHEDULED
+        and transaction.now < event.start_at
+        and not is_full(event)
+    ]
+    if not open_events:
         return
-    result = await transaction.session.execute(
+    rows = await transaction.session.execute(
         select(WaitlistEntry, Membership)
         .join(Membership)
-        .where(WaitlistEntry.event_id == event.id, Membership.ended_at.is_(None))
+        .where(
+            WaitlistEntry.event_id.in_([event.id for event in open_events]),
+            Membership.ended_at.is_(None),
+        )
         .order_by(WaitlistEntry.sequence)
     )
-    waiting = result.all()
-    if not waiting:
-        return
+    waitlists: dict[UUID, list[tuple[WaitlistEntry, Membership]]] = defaultdict(list)
+    for entry, membership in rows:
+        waitlists[entry.event_id].append((entry, membership))
+    for event in open_events:
+        if event.id in waitlists:
+            await offer_free_spots(transaction, event, waitlists[event.id])
+
+
+async def offer_free_spots(
+    transaction: Transaction, event: Event, waiting: list[tuple[WaitlistEntry, Membership]]
+) -> None:
     if transaction.now >= get_cancel_deadline(event):
         # A client who was booked now could not cancel, so each decides for themselves.
         client_ids = [membership.client_id for _, membership in waiting]

@@ -10,10 +10,11 @@ from rondo.schemas.scheduling import CancellationImpact, EditScope
 from rondo.services.announcements import announce_studio_change
 from rondo.services.bookings.locks import lock_events_and_clients
 from rondo.services.bookings.release import cancel_event_bookings
+from rondo.services.dates import ONE_DAY
 from rondo.services.scheduling.locks import get_studio_event, lock_schedule
 from rondo.services.scheduling.notices import notify_class_change
 from rondo.services.scheduling.occurrences import list_following_ids
-from rondo.services.scheduling.recurrence import ONE_DAY, set_last_day
+from rondo.services.scheduling.recurrence import set_last_day
 
 
 async def get_cancellation_impact(

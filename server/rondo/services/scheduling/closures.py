@@ -9,11 +9,10 @@ from rondo.schemas.scheduling import CancellationImpact, ClosureRange, ClosureRe
 from rondo.services.access import StudioAccess
 from rondo.services.announcements import announce_studio_change
 from rondo.services.bookings.locks import lock_events_and_clients
-from rondo.services.dates import get_day_start, get_local_date
+from rondo.services.dates import ONE_DAY, get_day_start, get_local_date
 from rondo.services.scheduling.cancellation import cancel_locked_events, get_cancellation_impact
 from rondo.services.scheduling.locks import lock_schedule
 from rondo.services.scheduling.occurrences import create_occurrences, list_closed_days
-from rondo.services.scheduling.recurrence import ONE_DAY
 
 
 async def list_closures(transaction: Transaction, studio: StudioAccess) -> list[Closure]:

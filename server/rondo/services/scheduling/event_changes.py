@@ -50,8 +50,7 @@ async def apply_event_changes(
     await waive_cutoffs(transaction, moved_events)
     await notify_booked_clients(transaction, moved_events, "class_moved")
     await notify_booked_clients(transaction, relocated_events, "class_relocated")
-    for event in promotable_events:
-        await fill_free_spots(transaction, event)
+    await fill_free_spots(transaction, promotable_events)
 
 
 def check_capacity(event: Event, capacity: int) -> None:

@@ -11,12 +11,11 @@ from rondo.errors import ConflictError, InvalidFieldError
 from rondo.models.events import Closure, Event, EventSeries
 from rondo.schemas.scheduling import Recurrence
 from rondo.services.announcements import announce_studio_change
-from rondo.services.dates import get_local_date
+from rondo.services.dates import ONE_DAY, get_local_date
 from rondo.services.scheduling.locks import lock_schedule
 from rondo.services.scheduling.recurrence import (
     GENERATION_HORIZON,
     IS_SERIES_UNFINISHED,
-    ONE_DAY,
     get_occurrence_start,
     list_days,
     list_occurrence_dates,

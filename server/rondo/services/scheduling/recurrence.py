@@ -4,10 +4,9 @@ from datetime import UTC, date, datetime, timedelta
 from zoneinfo import ZoneInfo
 
 from rondo.models.events import EventSeries
-from rondo.services.dates import get_week_start
+from rondo.services.dates import ONE_DAY, get_week_start
 
 GENERATION_HORIZON = timedelta(weeks=12)
-ONE_DAY = timedelta(days=1)
 
 IS_SERIES_UNFINISHED = EventSeries.last_day.is_distinct_from(EventSeries.generated_until)
 

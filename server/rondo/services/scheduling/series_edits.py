@@ -48,7 +48,7 @@ async def update_following_events(
     events = await lock_events_and_clients(transaction, following_ids, include_booked=True)
     events_by_day = {event.occurrence_date: event for event in events if event.occurrence_date}
     old_day = min(events_by_day)
-    new_day = get_new_occurrence_date(first_event, old_day, request, timezone)
+    new_day = get_new_occurrence_date(series, first_event, old_day, request, timezone)
 
     changes = request.get_changes()
     for name in changes.keys() - {"start_at"}:
@@ -81,10 +81,17 @@ async def update_following_events(
 
 
 def get_new_occurrence_date(
-    event: Event, occurrence_date: date, request: UpdateEventRequest, timezone: str
+    series: EventSeries,
+    event: Event,
+    occurrence_date: date,
+    request: UpdateEventRequest,
+    timezone: str,
 ) -> date:
-    new_day = get_local_date(request.start_at or event.start_at, timezone)
-    if new_day == get_local_date(event.start_at, timezone):
+    if request.start_at is None:
+        return occurrence_date
+    # A new start moves the series to the studio's zone, in which the class may be on another day.
+    new_day = get_local_date(request.start_at, timezone)
+    if new_day == get_local_date(event.start_at, series.timezone):
         return occurrence_date
     if get_week_start(new_day) != get_week_start(occurrence_date):
         raise ConflictError(

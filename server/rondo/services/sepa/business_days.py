@@ -1,10 +1,11 @@
 """The TARGET calendar, on which SEPA payments settle."""
 
-from datetime import date, timedelta
+from datetime import date
 
 from dateutil.easter import easter
 
-ONE_DAY = timedelta(days=1)
+from rondo.services.dates import ONE_DAY
+
 FIXED_HOLIDAYS = {(1, 1), (5, 1), (12, 25), (12, 26)}
 GOOD_FRIDAY_AND_EASTER_MONDAY_OFFSETS = {-2, 1}
 

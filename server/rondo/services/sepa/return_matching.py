@@ -45,7 +45,7 @@ def has_plausible_date(reported: ReportedReturn, candidate: Candidate) -> bool:
     )
 
 
-def names_other_batch(reported: ReportedReturn, candidate: Candidate) -> bool:
+def is_for_other_batch(reported: ReportedReturn, candidate: Candidate) -> bool:
     """A debit can move from a rejected batch to a new one. A bank's own batch id says nothing."""
     reference = reported.batch_reference or ""
     return reference.startswith(f"{BATCH_PREFIX}-") and reference != candidate.batch_reference
@@ -60,7 +60,7 @@ def match_by_reference(
     is_partial = (
         reported.amount_cents is not None and reported.amount_cents < candidate.debit.amount_cents
     )
-    if not is_same_mandate or names_other_batch(reported, candidate) or is_partial:
+    if not is_same_mandate or is_for_other_batch(reported, candidate) or is_partial:
         return MismatchCause.DETAILS_DIFFER
     return candidate
 
@@ -74,7 +74,7 @@ def match_by_mandate(
         for candidate in candidates
         if has_plausible_amount(reported, candidate)
         and has_plausible_date(reported, candidate)
-        and not names_other_batch(reported, candidate)
+        and not is_for_other_batch(reported, candidate)
     ]
     if len(plausible) > 1:
         return MismatchCause.AMBIGUOUS

@@ -20,13 +20,12 @@ from rondo.schemas.sepa import SepaMethodRequest
 from rondo.services.access import StudioAccess, get_client_membership
 from rondo.services.accounts.rate_limits import check_rate_limit
 from rondo.services.billing.subscription_methods import change_subscription_method
-from rondo.services.dates import get_local_date
+from rondo.services.dates import get_local_date, get_studio_date
 from rondo.services.locking import lock_memberships
 from rondo.services.sepa.mandates import create_mandate
 from rondo.services.shop.method_responses import list_live_subscriptions
 from rondo.services.shop.payment_methods import (
     check_method_chargeable,
-    get_studio_date,
     is_method_chargeable,
     list_saved_methods,
 )

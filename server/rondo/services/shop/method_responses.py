@@ -7,9 +7,9 @@ from rondo.context import Transaction
 from rondo.models.payment_methods import PaymentMethod, PaymentMethodKind
 from rondo.models.subscriptions import ENDED_STATUSES, Subscription
 from rondo.schemas.payment_methods import PaymentMethodResponse
+from rondo.services.dates import get_studio_date
 from rondo.services.sepa.creditors import is_sepa_offered
 from rondo.services.shop.payment_methods import (
-    get_studio_date,
     is_method_chargeable,
     is_method_expired,
 )

@@ -8,8 +8,8 @@ from sqlalchemy import or_, select, update
 from rondo.context import Transaction
 from rondo.errors import ConflictError, NotFoundError
 from rondo.models.payment_methods import PaymentMethod
-from rondo.models.studios import Membership, Studio
-from rondo.services.dates import get_local_date
+from rondo.models.studios import Membership
+from rondo.services.dates import get_studio_date
 
 
 def is_method_expired(method: PaymentMethod, today: date) -> bool:
@@ -30,11 +30,6 @@ def is_method_chargeable(method: PaymentMethod, today: date) -> bool:
 def format_method_label(label: str | None, last4: str | None) -> str:
     """Returns "" for no method and for an erased one."""
     return f"{label} •••• {last4}" if last4 else ""
-
-
-async def get_studio_date(transaction: Transaction, studio_id: UUID) -> date:
-    studio = await transaction.session.get_one(Studio, studio_id)
-    return get_local_date(transaction.now, studio.timezone)
 
 
 async def list_saved_methods(
