@@ -3,7 +3,6 @@ from datetime import date
 from operator import itemgetter
 
 import pytest
-from sqlalchemy import event
 
 from dev.jobs import run_due_jobs
 from rondo.models.client_records import ClientImport
@@ -23,6 +22,7 @@ from tests.support.clients import (
     submit_upload,
     upload_file,
 )
+from tests.support.statements import count_statements
 
 SAMPLE = (SAMPLES_DIRECTORY / "clients.csv").read_bytes()
 ANAIS = ["Anaïs Blanc", "anais@example.com", "06 12 34 56 78", "8", "2027-03-31"]
@@ -226,18 +226,11 @@ async def test_progress_goes_from_0_to_100(api, coach):
 
 
 async def test_statement_count_is_constant_within_a_batch(api, context, factory):
-    async def count_statements(row_count):
-        coach, statements = await factory.create_coach(), []
+    async def count_import_statements(row_count):
+        coach, content = await factory.create_coach(), build_csv(build_client_rows(row_count))
+        return await count_statements(context, import_file(api, coach, content))
 
-        def record_statement(*arguments):
-            statements.append(arguments)
-
-        event.listen(context.engine.sync_engine, "before_cursor_execute", record_statement)
-        await import_file(api, coach, build_csv(build_client_rows(row_count)))
-        event.remove(context.engine.sync_engine, "before_cursor_execute", record_statement)
-        return len(statements)
-
-    assert await count_statements(200) == await count_statements(2)
+    assert await count_import_statements(200) == await count_import_statements(2)
 
 
 async def test_upload_of_another_studio_returns_404(api, factory, coach):

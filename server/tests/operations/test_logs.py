@@ -1,14 +1,9 @@
 import json
-import logging
-from contextlib import redirect_stderr
-from io import StringIO
 
 import httpx
 import pytest
-import structlog
 from sqlalchemy import text
 
-from rondo.logs import configure_logging
 from rondo.main import create_app
 from rondo.routers.dependencies import TransactionDep
 from tests.support.processes import wait_until
@@ -16,16 +11,6 @@ from tests.support.sockets import serve_app
 
 IBAN = "DE89370400440532013000"
 PROXY_REQUEST_ID = "0f8fad5b-d9cb-469f-a165-70867728950e"
-
-
-@pytest.fixture
-def log_stream(monkeypatch):
-    monkeypatch.setattr(logging.root, "handlers", [])
-    previous_configuration = structlog.get_config()
-    with redirect_stderr(StringIO()) as stream:
-        configure_logging()
-    yield stream
-    structlog.configure(**previous_configuration)
 
 
 @pytest.fixture

@@ -1,30 +1,16 @@
-from sqlalchemy import event
-
 from tests.support.sepa import build_return, build_statement
+from tests.support.statements import count_statements
 
 
-async def count_statements_of_a_batch(sepa, context, factory, debit_count):
-    for _ in range(debit_count):
+async def count_preview_statements(sepa, context, factory, return_count):
+    for _ in range(return_count):
         await sepa.buy_pack(await factory.create_client(sepa.coach.studio))
-    statements = []
-
-    def record_statement(*arguments):
-        statements.append(arguments)
-
-    event.listen(context.engine.sync_engine, "before_cursor_execute", record_statement)
-    await sepa.get_ready_debits()
-    batch = await sepa.send_batch()
-    await sepa.request_file(batch)
-    await sepa.fetch_json("GET", "/sepa/batches")
-    returns = [build_return(debit["reference"]) for debit in await sepa.list_debits(batch)]
-    await sepa.preview_file(build_statement(*returns))
-    event.remove(context.engine.sync_engine, "before_cursor_execute", record_statement)
-    return len(statements)
+    debits = await sepa.list_debits(await sepa.send_batch())
+    content = build_statement(*(build_return(debit["reference"]) for debit in debits))
+    return await count_statements(context, sepa.upload_file(content))
 
 
-async def test_statement_count_is_independent_of_the_batch_size(sepa, context, factory):
-    expected_count = await count_statements_of_a_batch(sepa, context, factory, debit_count=1)
+async def test_preview_statement_count_is_independent_of_the_return_count(sepa, context, factory):
+    expected_count = await count_preview_statements(sepa, context, factory, return_count=1)
 
-    assert (
-        await count_statements_of_a_batch(sepa, context, factory, debit_count=5) == expected_count
-    )
+    assert await count_preview_statements(sepa, context, factory, return_count=5) == expected_count
