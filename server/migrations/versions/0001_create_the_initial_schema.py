@@ -531,6 +531,9 @@ def upgrade() -> None:
         ),
     )
     op.create_index(
+        op.f("ix_sepa_mandates_accepted_by"), "sepa_mandates", ["accepted_by"], unique=False
+    )
+    op.create_index(
         op.f("ix_sepa_mandates_last_used_on"), "sepa_mandates", ["last_used_on"], unique=False
     )
     op.create_table(
@@ -637,6 +640,9 @@ def upgrade() -> None:
         "subscriptions",
         ["payment_method_id"],
         unique=False,
+    )
+    op.create_index(
+        op.f("ix_subscriptions_product_id"), "subscriptions", ["product_id"], unique=False
     )
     op.create_index(
         op.f("ix_subscriptions_studio_id"), "subscriptions", ["studio_id"], unique=False
@@ -900,6 +906,9 @@ def upgrade() -> None:
         "entitlements",
         ["membership_id", "valid_until"],
         unique=False,
+    )
+    op.create_index(
+        op.f("ix_entitlements_product_id"), "entitlements", ["product_id"], unique=False
     )
     op.create_index(
         op.f("ix_entitlements_valid_until"),
@@ -1180,6 +1189,7 @@ def upgrade() -> None:
             name=op.f("uq_bookings_membership_id_idempotency_key"),
         ),
     )
+    op.create_index(op.f("ix_bookings_booked_by"), "bookings", ["booked_by"], unique=False)
     op.create_index(
         op.f("ix_bookings_entitlement_id"), "bookings", ["entitlement_id"], unique=False
     )
@@ -1254,7 +1264,16 @@ def upgrade() -> None:
         ),
     )
     op.create_index(
+        op.f("ix_client_actions_actor_id"), "client_actions", ["actor_id"], unique=False
+    )
+    op.create_index(
         op.f("ix_client_actions_entitlement_id"), "client_actions", ["entitlement_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_client_actions_subscription_id"),
+        "client_actions",
+        ["subscription_id"],
+        unique=False,
     )
     op.create_table(
         "credit_expiry_notices",
@@ -1349,7 +1368,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_direct_debits_batch_id"), table_name="direct_debits")
     op.drop_table("direct_debits")
     op.drop_table("credit_expiry_notices")
+    op.drop_index(op.f("ix_client_actions_subscription_id"), table_name="client_actions")
     op.drop_index(op.f("ix_client_actions_entitlement_id"), table_name="client_actions")
+    op.drop_index(op.f("ix_client_actions_actor_id"), table_name="client_actions")
     op.drop_table("client_actions")
     op.drop_index(
         "uq_bookings_live_per_client",
@@ -1362,6 +1383,7 @@ def downgrade() -> None:
         postgresql_include=["membership_id"],
     )
     op.drop_index(op.f("ix_bookings_entitlement_id"), table_name="bookings")
+    op.drop_index(op.f("ix_bookings_booked_by"), table_name="bookings")
     op.drop_table("bookings")
     op.drop_index(op.f("ix_withdrawals_studio_id_status"), table_name="withdrawals")
     op.drop_table("withdrawals")
@@ -1403,6 +1425,7 @@ def downgrade() -> None:
         table_name="entitlements",
         postgresql_where=sa.text("subscription_id IS NULL"),
     )
+    op.drop_index(op.f("ix_entitlements_product_id"), table_name="entitlements")
     op.drop_index(op.f("ix_entitlements_membership_id_valid_until"), table_name="entitlements")
     op.drop_table("entitlements")
     op.drop_index(op.f("ix_subscription_pauses_subscription_id"), table_name="subscription_pauses")
@@ -1434,6 +1457,7 @@ def downgrade() -> None:
         postgresql_where=sa.text("status NOT IN ('cancelled', 'expired')"),
     )
     op.drop_index(op.f("ix_subscriptions_studio_id"), table_name="subscriptions")
+    op.drop_index(op.f("ix_subscriptions_product_id"), table_name="subscriptions")
     op.drop_index(op.f("ix_subscriptions_payment_method_id"), table_name="subscriptions")
     op.drop_index(
         op.f("ix_subscriptions_next_billing_date"),
@@ -1453,6 +1477,7 @@ def downgrade() -> None:
     )
     op.drop_table("subscriptions")
     op.drop_index(op.f("ix_sepa_mandates_last_used_on"), table_name="sepa_mandates")
+    op.drop_index(op.f("ix_sepa_mandates_accepted_by"), table_name="sepa_mandates")
     op.drop_table("sepa_mandates")
     op.drop_index(op.f("ix_event_series_studio_id"), table_name="event_series")
     op.drop_table("event_series")

@@ -28,12 +28,12 @@ class ClientAction(Entity):
     __table_args__ = (UniqueConstraint("membership_id", "idempotency_key"),)
 
     membership_id: Mapped[UUID] = mapped_column(ForeignKey("memberships.id"))
-    actor_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    actor_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     kind: Mapped[ClientActionKind]
     reason: Mapped[str] = mapped_column(default="")
     entitlement_id: Mapped[UUID | None] = mapped_column(ForeignKey("entitlements.id"), index=True)
     purchase_id: Mapped[UUID | None] = mapped_column(ForeignKey("purchases.id"))
-    subscription_id: Mapped[UUID | None] = mapped_column(ForeignKey("subscriptions.id"))
+    subscription_id: Mapped[UUID | None] = mapped_column(ForeignKey("subscriptions.id"), index=True)
     credits_delta: Mapped[int | None]
     valid_until: Mapped[date | None]
     idempotency_key: Mapped[str | None]

@@ -23,7 +23,7 @@ class Entitlement(Entity):
 
     membership_id: Mapped[UUID] = mapped_column(ForeignKey("memberships.id"))
     # None for a balance that the coach imported or granted.
-    product_id: Mapped[UUID | None] = mapped_column(ForeignKey("products.id"))
+    product_id: Mapped[UUID | None] = mapped_column(ForeignKey("products.id"), index=True)
     # None also for a subscription period that is not billed yet.
     purchase_id: Mapped[UUID | None] = mapped_column(ForeignKey("purchases.id"), unique=True)
     subscription_id: Mapped[UUID | None] = mapped_column(ForeignKey("subscriptions.id"))

@@ -39,7 +39,7 @@ class Subscription(ProductTerms, Entity):
 
     studio_id: Mapped[UUID] = mapped_column(ForeignKey("studios.id"), index=True)
     membership_id: Mapped[UUID] = mapped_column(ForeignKey("memberships.id"), index=True)
-    product_id: Mapped[UUID] = mapped_column(ForeignKey("products.id"))
+    product_id: Mapped[UUID] = mapped_column(ForeignKey("products.id"), index=True)
     payment_method_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("payment_methods.id"), index=True
     )

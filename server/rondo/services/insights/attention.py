@@ -69,7 +69,7 @@ def select_lapsed_clients(studio_id: UUID, now: datetime) -> Select[*tuple[Any, 
         )
         .join_from(lapsed, Membership, Membership.id == lapsed.c.membership_id)
         .join(User, User.id == Membership.client_id)
-        .where(Membership.ended_at.is_(None))
+        .where(Membership.studio_id == studio_id, Membership.ended_at.is_(None))
     )
 
 
