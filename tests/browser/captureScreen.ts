@@ -83,15 +83,15 @@ async function interceptRequests(
 
 async function waitUntilSettled(page: Page, variant: Variant) {
   await page.locator('#root [role=button]').first().waitFor({ state: 'attached' });
+  const spinner = page.locator('[role=progressbar]:not([aria-valuenow])').first();
   if (variant !== 'loading') {
     await page.waitForLoadState('networkidle');
-    await page
-      .locator('[role=progressbar]:not([aria-valuenow])')
-      .first()
-      .waitFor({ state: 'hidden' });
+    await spinner.waitFor({ state: 'hidden' });
   }
   // Sheets and lists measure themselves over a few frames, and emit no event when they are done.
   await page.waitForTimeout(600);
+  // The live connection opens late and refetches, which makes the retry button busy.
+  if (variant === 'error') await spinner.waitFor({ state: 'hidden' });
 }
 
 export async function captureScreen(
