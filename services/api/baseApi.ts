@@ -34,7 +34,8 @@ export const baseQuery: BaseQueryFn<FetchArgs, unknown, ApiError> = async (reque
   const result = await sendRequest(request, queryApi, {});
   const error = result.error && toApiError(result.error);
 
-  const isServerReachable = !isOutcomeUnknown(error);
+  // Status 500 concerns one endpoint. As an outage, each success beside it would refetch it again.
+  const isServerReachable = error?.status === 500 || !isOutcomeUnknown(error);
   if (!queryApi.signal.aborted && isServerReachable !== getState().connection.isServerReachable) {
     queryApi.dispatch(serverReachabilityChanged(isServerReachable));
   }
