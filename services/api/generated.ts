@@ -1,6 +1,110 @@
 import { baseApi as api } from "./baseApi";
 const injectedRtkApi = api.injectEndpoints({
   endpoints: (build) => ({
+    getBookingOptions: build.query<
+      GetBookingOptionsApiResponse,
+      GetBookingOptionsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/events/${encodeURIComponent(String(queryArg.eventId))}/booking-options`,
+        params: {
+          clientId: queryArg.clientId,
+        },
+      }),
+    }),
+    createBooking: build.mutation<
+      CreateBookingApiResponse,
+      CreateBookingApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/bookings`,
+        method: "POST",
+        body: queryArg.bookingRequest,
+        headers: {
+          "Idempotency-Key": queryArg["Idempotency-Key"],
+        },
+      }),
+    }),
+    createWalkIn: build.mutation<CreateWalkInApiResponse, CreateWalkInApiArg>({
+      query: (queryArg) => ({
+        url: `/events/${encodeURIComponent(String(queryArg.eventId))}/walk-ins`,
+        method: "POST",
+        body: queryArg.walkInRequest,
+        headers: {
+          "Idempotency-Key": queryArg["Idempotency-Key"],
+        },
+      }),
+    }),
+    cancelBooking: build.mutation<
+      CancelBookingApiResponse,
+      CancelBookingApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/bookings/${encodeURIComponent(String(queryArg.bookingId))}/cancel`,
+        method: "POST",
+        body: queryArg.request,
+      }),
+    }),
+    listMyBookings: build.query<
+      ListMyBookingsApiResponse,
+      ListMyBookingsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/me/bookings`,
+        params: {
+          scope: queryArg.scope,
+          studioId: queryArg.studioId,
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    listClientBookings: build.query<
+      ListClientBookingsApiResponse,
+      ListClientBookingsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/clients/${encodeURIComponent(String(queryArg.clientId))}/bookings`,
+        params: {
+          scope: queryArg.scope,
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    listEvents: build.query<ListEventsApiResponse, ListEventsApiArg>({
+      query: (queryArg) => ({
+        url: `/events`,
+        params: {
+          studioId: queryArg.studioId,
+          from: queryArg["from"],
+          to: queryArg.to,
+          categoryId: queryArg.categoryId,
+        },
+      }),
+    }),
+    createEvent: build.mutation<CreateEventApiResponse, CreateEventApiArg>({
+      query: (queryArg) => ({
+        url: `/events`,
+        method: "POST",
+        body: queryArg.createEventRequest,
+        headers: {
+          "Idempotency-Key": queryArg["Idempotency-Key"],
+        },
+      }),
+    }),
+    getEvent: build.query<GetEventApiResponse, GetEventApiArg>({
+      query: (queryArg) => ({
+        url: `/events/${encodeURIComponent(String(queryArg.eventId))}`,
+      }),
+    }),
+    updateEvent: build.mutation<UpdateEventApiResponse, UpdateEventApiArg>({
+      query: (queryArg) => ({
+        url: `/events/${encodeURIComponent(String(queryArg.eventId))}`,
+        method: "PATCH",
+        body: queryArg.updateEventRequest,
+      }),
+    }),
     exportMyData: build.query<ExportMyDataApiResponse, ExportMyDataApiArg>({
       query: () => ({ url: `/me/export` }),
     }),
@@ -98,77 +202,6 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/purchases/${encodeURIComponent(String(queryArg.purchaseId))}/withdrawal/decline`,
         method: "POST",
         body: queryArg.withdrawalRefusalRequest,
-      }),
-    }),
-    getBookingOptions: build.query<
-      GetBookingOptionsApiResponse,
-      GetBookingOptionsApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/events/${encodeURIComponent(String(queryArg.eventId))}/booking-options`,
-        params: {
-          clientId: queryArg.clientId,
-        },
-      }),
-    }),
-    createBooking: build.mutation<
-      CreateBookingApiResponse,
-      CreateBookingApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/bookings`,
-        method: "POST",
-        body: queryArg.bookingRequest,
-        headers: {
-          "Idempotency-Key": queryArg["Idempotency-Key"],
-        },
-      }),
-    }),
-    createWalkIn: build.mutation<CreateWalkInApiResponse, CreateWalkInApiArg>({
-      query: (queryArg) => ({
-        url: `/events/${encodeURIComponent(String(queryArg.eventId))}/walk-ins`,
-        method: "POST",
-        body: queryArg.walkInRequest,
-        headers: {
-          "Idempotency-Key": queryArg["Idempotency-Key"],
-        },
-      }),
-    }),
-    cancelBooking: build.mutation<
-      CancelBookingApiResponse,
-      CancelBookingApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/bookings/${encodeURIComponent(String(queryArg.bookingId))}/cancel`,
-        method: "POST",
-        body: queryArg.request,
-      }),
-    }),
-    listMyBookings: build.query<
-      ListMyBookingsApiResponse,
-      ListMyBookingsApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/me/bookings`,
-        params: {
-          scope: queryArg.scope,
-          studioId: queryArg.studioId,
-          cursor: queryArg.cursor,
-          limit: queryArg.limit,
-        },
-      }),
-    }),
-    listClientBookings: build.query<
-      ListClientBookingsApiResponse,
-      ListClientBookingsApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/clients/${encodeURIComponent(String(queryArg.clientId))}/bookings`,
-        params: {
-          scope: queryArg.scope,
-          cursor: queryArg.cursor,
-          limit: queryArg.limit,
-        },
       }),
     }),
     getCalendarFeed: build.query<
@@ -531,39 +564,6 @@ const injectedRtkApi = api.injectEndpoints({
     >({
       query: (queryArg) => ({
         url: `/entitlements/${encodeURIComponent(String(queryArg.entitlementId))}`,
-      }),
-    }),
-    createEvent: build.mutation<CreateEventApiResponse, CreateEventApiArg>({
-      query: (queryArg) => ({
-        url: `/events`,
-        method: "POST",
-        body: queryArg.createEventRequest,
-        headers: {
-          "Idempotency-Key": queryArg["Idempotency-Key"],
-        },
-      }),
-    }),
-    listEvents: build.query<ListEventsApiResponse, ListEventsApiArg>({
-      query: (queryArg) => ({
-        url: `/events`,
-        params: {
-          studioId: queryArg.studioId,
-          from: queryArg["from"],
-          to: queryArg.to,
-          categoryId: queryArg.categoryId,
-        },
-      }),
-    }),
-    updateEvent: build.mutation<UpdateEventApiResponse, UpdateEventApiArg>({
-      query: (queryArg) => ({
-        url: `/events/${encodeURIComponent(String(queryArg.eventId))}`,
-        method: "PATCH",
-        body: queryArg.updateEventRequest,
-      }),
-    }),
-    getEvent: build.query<GetEventApiResponse, GetEventApiArg>({
-      query: (queryArg) => ({
-        url: `/events/${encodeURIComponent(String(queryArg.eventId))}`,
       }),
     }),
     cancelEvent: build.mutation<CancelEventApiResponse, CancelEventApiArg>({
@@ -1306,6 +1306,72 @@ const injectedRtkApi = api.injectEndpoints({
   overrideExisting: false,
 });
 export { injectedRtkApi as api };
+export type GetBookingOptionsApiResponse =
+  /** status 200 Successful Response */ BookingOptionsResponse;
+export type GetBookingOptionsApiArg = {
+  eventId: string;
+  clientId?: string | null;
+};
+export type CreateBookingApiResponse =
+  /** status 201 Successful Response */ BookingResponse;
+export type CreateBookingApiArg = {
+  "Idempotency-Key"?: string;
+  bookingRequest: BookingRequest;
+};
+export type CreateWalkInApiResponse =
+  /** status 201 Successful Response */ BookingResponse;
+export type CreateWalkInApiArg = {
+  eventId: string;
+  "Idempotency-Key"?: string;
+  walkInRequest: WalkInRequest;
+};
+export type CancelBookingApiResponse =
+  /** status 200 Successful Response */ BookingResponse;
+export type CancelBookingApiArg = {
+  bookingId: string;
+  request: CancelBookingRequest | null;
+};
+export type ListMyBookingsApiResponse =
+  /** status 200 Successful Response */ PageBookingListItem;
+export type ListMyBookingsApiArg = {
+  scope?: BookingScope;
+  studioId?: string | null;
+  cursor?: string | null;
+  limit?: number;
+};
+export type ListClientBookingsApiResponse =
+  /** status 200 Successful Response */ PageBookingListItem;
+export type ListClientBookingsApiArg = {
+  clientId: string;
+  scope?: BookingScope;
+  cursor?: string | null;
+  limit?: number;
+};
+export type ListEventsApiResponse =
+  /** status 200 Successful Response */ PageEventResponse;
+export type ListEventsApiArg = {
+  studioId?: string | null;
+  from?: string | null;
+  to?: string | null;
+  categoryId?: string | null;
+};
+export type CreateEventApiResponse =
+  /** status 201 Successful Response */ EventResponse;
+export type CreateEventApiArg = {
+  "Idempotency-Key"?: string;
+  createEventRequest: CreateEventRequest;
+};
+export type GetEventApiResponse =
+  /** status 200 Successful Response */ EventDetailResponse;
+export type GetEventApiArg = {
+  eventId: string;
+};
+export type UpdateEventApiResponse =
+  /** status 200 Successful Response */ EventResponse;
+export type UpdateEventApiArg = {
+  eventId: string;
+  updateEventRequest: UpdateEventRequest;
+};
 export type ExportMyDataApiResponse =
   /** status 200 Successful Response */ unknown;
 export type ExportMyDataApiArg = void;
@@ -1367,47 +1433,6 @@ export type DeclineWithdrawalApiResponse = unknown;
 export type DeclineWithdrawalApiArg = {
   purchaseId: string;
   withdrawalRefusalRequest: WithdrawalRefusalRequest;
-};
-export type GetBookingOptionsApiResponse =
-  /** status 200 Successful Response */ BookingOptionsResponse;
-export type GetBookingOptionsApiArg = {
-  eventId: string;
-  clientId?: string | null;
-};
-export type CreateBookingApiResponse =
-  /** status 201 Successful Response */ BookingResponse;
-export type CreateBookingApiArg = {
-  "Idempotency-Key"?: string;
-  bookingRequest: BookingRequest;
-};
-export type CreateWalkInApiResponse =
-  /** status 201 Successful Response */ BookingResponse;
-export type CreateWalkInApiArg = {
-  eventId: string;
-  "Idempotency-Key"?: string;
-  walkInRequest: WalkInRequest;
-};
-export type CancelBookingApiResponse =
-  /** status 200 Successful Response */ BookingResponse;
-export type CancelBookingApiArg = {
-  bookingId: string;
-  request: CancelBookingRequest | null;
-};
-export type ListMyBookingsApiResponse =
-  /** status 200 Successful Response */ PageBookingListItem;
-export type ListMyBookingsApiArg = {
-  scope?: BookingScope;
-  studioId?: string | null;
-  cursor?: string | null;
-  limit?: number;
-};
-export type ListClientBookingsApiResponse =
-  /** status 200 Successful Response */ PageBookingListItem;
-export type ListClientBookingsApiArg = {
-  clientId: string;
-  scope?: BookingScope;
-  cursor?: string | null;
-  limit?: number;
 };
 export type GetCalendarFeedApiResponse =
   /** status 200 Successful Response */ CalendarStatusResponse;
@@ -1613,31 +1638,6 @@ export type GetEntitlementApiResponse =
   /** status 200 Successful Response */ EntitlementDetailResponse;
 export type GetEntitlementApiArg = {
   entitlementId: string;
-};
-export type CreateEventApiResponse =
-  /** status 201 Successful Response */ EventResponse;
-export type CreateEventApiArg = {
-  "Idempotency-Key"?: string;
-  createEventRequest: CreateEventRequest;
-};
-export type ListEventsApiResponse =
-  /** status 200 Successful Response */ PageEventResponse;
-export type ListEventsApiArg = {
-  studioId?: string | null;
-  from?: string | null;
-  to?: string | null;
-  categoryId?: string | null;
-};
-export type UpdateEventApiResponse =
-  /** status 200 Successful Response */ EventResponse;
-export type UpdateEventApiArg = {
-  eventId: string;
-  updateEventRequest: UpdateEventRequest;
-};
-export type GetEventApiResponse =
-  /** status 200 Successful Response */ EventDetailResponse;
-export type GetEventApiArg = {
-  eventId: string;
 };
 export type CancelEventApiResponse =
   /** status 200 Successful Response */ EventResponse;
@@ -2061,6 +2061,39 @@ export type ListMyWaitlistApiResponse =
 export type ListMyWaitlistApiArg = {
   studioId?: string | null;
 };
+export type UnusableReason =
+  | "payment_overdue"
+  | "weekly_limit_reached"
+  | "subscription_paused"
+  | "category_not_covered"
+  | "no_credits_left"
+  | "subscription_ended"
+  | "entitlement_expired"
+  | "entitlement_not_started"
+  | "no_entitlement";
+export type EntitlementResponse = {
+  id: string;
+  clientId: string;
+  productId: string | null;
+  purchaseId: string | null;
+  subscriptionId: string | null;
+  name: string;
+  categoryIds: string[];
+  creditsTotal: number | null;
+  creditsUsed: number;
+  creditsLeft: number | null;
+  validFrom: string;
+  validUntil: string;
+  weeklyBookingLimit: number | null;
+  weeklyBookingCount: number | null;
+  unusableReason: UnusableReason | null;
+};
+export type BookingOptionsResponse = {
+  entitlements: EntitlementResponse[];
+  defaultEntitlementId: string | null;
+  unusableReason: UnusableReason | null;
+  unusableEntitlement: EntitlementResponse | null;
+};
 export type ErrorResponse = {
   code: string;
   message: string;
@@ -2071,6 +2104,159 @@ export type ErrorResponse = {
     [key: string]: string | number;
   } | null;
   reason?: string | null;
+};
+export type BookingStatus = "booked" | "attended" | "no_show" | "cancelled";
+export type BookingResponse = {
+  id: string;
+  eventId: string;
+  clientId: string;
+  entitlementId: string | null;
+  bookedBy: string;
+  status: BookingStatus;
+  complimentary: boolean;
+  holdsCredit: boolean;
+  createdAt: string;
+};
+export type BookingRequest = {
+  entitlementId?: string | null;
+  complimentary?: boolean;
+  eventId: string;
+  clientId?: string | null;
+};
+export type WalkInRequest = {
+  entitlementId?: string | null;
+  complimentary?: boolean;
+  clientId: string;
+};
+export type CancelBookingRequest = {
+  refundCredit?: boolean;
+};
+export type EventStatus = "scheduled" | "cancelled";
+export type BookingListItem = {
+  id: string;
+  eventId: string;
+  clientId: string;
+  entitlementId: string | null;
+  bookedBy: string;
+  status: BookingStatus;
+  complimentary: boolean;
+  holdsCredit: boolean;
+  createdAt: string;
+  studioId: string;
+  title: string;
+  location: string;
+  startAt: string;
+  endAt: string;
+  eventStatus: EventStatus;
+  categoryColor: string;
+  entitlementName: string | null;
+};
+export type PageBookingListItem = {
+  items: BookingListItem[];
+  nextCursor: string | null;
+};
+export type BookingScope = "all" | "upcoming" | "past";
+export type EventResponse = {
+  id: string;
+  studioId: string;
+  categoryId: string;
+  categoryName: string;
+  categoryColor: string;
+  categoryPhotoUrl: string | null;
+  seriesId: string | null;
+  title: string;
+  description: string;
+  location: string;
+  instructorName: string | null;
+  coachName: string;
+  startAt: string;
+  endAt: string;
+  durationMin: number;
+  capacity: number;
+  bookedCount: number;
+  spotsLeft: number;
+  waitlistCount: number;
+  cutoffHours: number;
+  cancelDeadline: string;
+  status: EventStatus;
+  attendedCount: number | null;
+  noShowCount: number | null;
+  myBookingId: string | null;
+  myBookingStatus: BookingStatus | null;
+  myWaitlistPosition: number | null;
+};
+export type PageEventResponse = {
+  items: EventResponse[];
+  nextCursor: string | null;
+};
+export type Recurrence = {
+  /** Monday is 1. Includes the event's own day. */
+  weekdays: number[];
+  intervalWeeks?: number;
+  lastDay?: string | null;
+};
+export type CreateEventRequest = {
+  categoryId: string;
+  title: string;
+  description?: string;
+  location?: string;
+  instructorName?: string | null;
+  startAt: string;
+  durationMin?: number;
+  capacity: number;
+  cutoffHours?: number;
+  recurrence?: Recurrence | null;
+};
+export type EventDetailResponse = {
+  id: string;
+  studioId: string;
+  categoryId: string;
+  categoryName: string;
+  categoryColor: string;
+  categoryPhotoUrl: string | null;
+  seriesId: string | null;
+  title: string;
+  description: string;
+  location: string;
+  instructorName: string | null;
+  coachName: string;
+  startAt: string;
+  endAt: string;
+  durationMin: number;
+  capacity: number;
+  bookedCount: number;
+  spotsLeft: number;
+  waitlistCount: number;
+  cutoffHours: number;
+  cancelDeadline: string;
+  status: EventStatus;
+  attendedCount: number | null;
+  noShowCount: number | null;
+  myBookingId: string | null;
+  myBookingStatus: BookingStatus | null;
+  myWaitlistPosition: number | null;
+  myEntitlementId: string | null;
+  myEntitlementName: string | null;
+  myStandingBookingId: string | null;
+  repeatWeekday: number | null;
+  repeatIntervalWeeks: number | null;
+};
+export type EditScope = "single" | "following";
+export type UpdateEventRequest = {
+  categoryId?: string | null;
+  title?: string | null;
+  description?: string | null;
+  location?: string | null;
+  instructorName?: string | null;
+  startAt?: string | null;
+  durationMin?: number | null;
+  capacity?: number | null;
+  cutoffHours?: number | null;
+  scope?: EditScope;
+  /** Starts a series, or changes its rule. Implies scope `following`. */
+  recurrence?: Recurrence | null;
+  /** Accepts that the new rule cancels events that have bookings */
+  allowCancellation?: boolean;
 };
 export type DeletionPreviewResponse = {
   clientCount: number;
@@ -2185,90 +2371,6 @@ export type RefundRequest = {
 export type WithdrawalRefusalRequest = {
   reason: string;
 };
-export type UnusableReason =
-  | "payment_overdue"
-  | "weekly_limit_reached"
-  | "subscription_paused"
-  | "category_not_covered"
-  | "no_credits_left"
-  | "subscription_ended"
-  | "entitlement_expired"
-  | "entitlement_not_started"
-  | "no_entitlement";
-export type EntitlementResponse = {
-  id: string;
-  clientId: string;
-  productId: string | null;
-  purchaseId: string | null;
-  subscriptionId: string | null;
-  name: string;
-  categoryIds: string[];
-  creditsTotal: number | null;
-  creditsUsed: number;
-  creditsLeft: number | null;
-  validFrom: string;
-  validUntil: string;
-  weeklyBookingLimit: number | null;
-  weeklyBookingCount: number | null;
-  unusableReason: UnusableReason | null;
-};
-export type BookingOptionsResponse = {
-  entitlements: EntitlementResponse[];
-  defaultEntitlementId: string | null;
-  unusableReason: UnusableReason | null;
-  unusableEntitlement: EntitlementResponse | null;
-};
-export type BookingStatus = "booked" | "attended" | "no_show" | "cancelled";
-export type BookingResponse = {
-  id: string;
-  eventId: string;
-  clientId: string;
-  entitlementId: string | null;
-  bookedBy: string;
-  status: BookingStatus;
-  complimentary: boolean;
-  holdsCredit: boolean;
-  createdAt: string;
-};
-export type BookingRequest = {
-  entitlementId?: string | null;
-  complimentary?: boolean;
-  eventId: string;
-  clientId?: string | null;
-};
-export type WalkInRequest = {
-  entitlementId?: string | null;
-  complimentary?: boolean;
-  clientId: string;
-};
-export type CancelBookingRequest = {
-  refundCredit?: boolean;
-};
-export type EventStatus = "scheduled" | "cancelled";
-export type BookingListItem = {
-  id: string;
-  eventId: string;
-  clientId: string;
-  entitlementId: string | null;
-  bookedBy: string;
-  status: BookingStatus;
-  complimentary: boolean;
-  holdsCredit: boolean;
-  createdAt: string;
-  studioId: string;
-  title: string;
-  location: string;
-  startAt: string;
-  endAt: string;
-  eventStatus: EventStatus;
-  categoryColor: string;
-  entitlementName: string | null;
-};
-export type PageBookingListItem = {
-  items: BookingListItem[];
-  nextCursor: string | null;
-};
-export type BookingScope = "all" | "upcoming" | "past";
 export type CalendarFeedResponse = {
   url: string;
   lastFetchedAt: string | null;
@@ -2579,108 +2681,6 @@ export type EntitlementDetailResponse = {
   upcomingBookings: BookingListItem[];
   pastBookings: BookingListItem[];
   changes: CreditChangeResponse[];
-};
-export type EventResponse = {
-  id: string;
-  studioId: string;
-  categoryId: string;
-  categoryName: string;
-  categoryColor: string;
-  categoryPhotoUrl: string | null;
-  seriesId: string | null;
-  title: string;
-  description: string;
-  location: string;
-  instructorName: string | null;
-  coachName: string;
-  startAt: string;
-  endAt: string;
-  durationMin: number;
-  capacity: number;
-  bookedCount: number;
-  spotsLeft: number;
-  waitlistCount: number;
-  cutoffHours: number;
-  cancelDeadline: string;
-  status: EventStatus;
-  attendedCount: number | null;
-  noShowCount: number | null;
-  myBookingId: string | null;
-  myBookingStatus: BookingStatus | null;
-  myWaitlistPosition: number | null;
-};
-export type Recurrence = {
-  /** Monday is 1. Includes the event's own day. */
-  weekdays: number[];
-  intervalWeeks?: number;
-  lastDay?: string | null;
-};
-export type CreateEventRequest = {
-  categoryId: string;
-  title: string;
-  description?: string;
-  location?: string;
-  instructorName?: string | null;
-  startAt: string;
-  durationMin?: number;
-  capacity: number;
-  cutoffHours?: number;
-  recurrence?: Recurrence | null;
-};
-export type PageEventResponse = {
-  items: EventResponse[];
-  nextCursor: string | null;
-};
-export type EditScope = "single" | "following";
-export type UpdateEventRequest = {
-  categoryId?: string | null;
-  title?: string | null;
-  description?: string | null;
-  location?: string | null;
-  instructorName?: string | null;
-  startAt?: string | null;
-  durationMin?: number | null;
-  capacity?: number | null;
-  cutoffHours?: number | null;
-  scope?: EditScope;
-  /** Starts a series, or changes its rule. Implies scope `following`. */
-  recurrence?: Recurrence | null;
-  /** Accepts that the new rule cancels events that have bookings */
-  allowCancellation?: boolean;
-};
-export type EventDetailResponse = {
-  id: string;
-  studioId: string;
-  categoryId: string;
-  categoryName: string;
-  categoryColor: string;
-  categoryPhotoUrl: string | null;
-  seriesId: string | null;
-  title: string;
-  description: string;
-  location: string;
-  instructorName: string | null;
-  coachName: string;
-  startAt: string;
-  endAt: string;
-  durationMin: number;
-  capacity: number;
-  bookedCount: number;
-  spotsLeft: number;
-  waitlistCount: number;
-  cutoffHours: number;
-  cancelDeadline: string;
-  status: EventStatus;
-  attendedCount: number | null;
-  noShowCount: number | null;
-  myBookingId: string | null;
-  myBookingStatus: BookingStatus | null;
-  myWaitlistPosition: number | null;
-  myEntitlementId: string | null;
-  myEntitlementName: string | null;
-  myStandingBookingId: string | null;
-  repeatWeekday: number | null;
-  repeatIntervalWeeks: number | null;
 };
 export type CancelEventRequest = {
   scope?: EditScope;
@@ -3384,6 +3384,16 @@ export type PageTimezoneResponse = {
   nextCursor: string | null;
 };
 export const {
+  useGetBookingOptionsQuery,
+  useCreateBookingMutation,
+  useCreateWalkInMutation,
+  useCancelBookingMutation,
+  useListMyBookingsQuery,
+  useListClientBookingsQuery,
+  useListEventsQuery,
+  useCreateEventMutation,
+  useGetEventQuery,
+  useUpdateEventMutation,
   useExportMyDataQuery,
   useGetDeletionPreviewQuery,
   useGetMeQuery,
@@ -3398,12 +3408,6 @@ export const {
   useRefundPurchaseMutation,
   useRequestWithdrawalMutation,
   useDeclineWithdrawalMutation,
-  useGetBookingOptionsQuery,
-  useCreateBookingMutation,
-  useCreateWalkInMutation,
-  useCancelBookingMutation,
-  useListMyBookingsQuery,
-  useListClientBookingsQuery,
   useGetCalendarFeedQuery,
   useCreateCalendarFeedMutation,
   useRevokeCalendarFeedMutation,
@@ -3443,10 +3447,6 @@ export const {
   useListMyEntitlementsQuery,
   useListClientEntitlementsQuery,
   useGetEntitlementQuery,
-  useCreateEventMutation,
-  useListEventsQuery,
-  useUpdateEventMutation,
-  useGetEventQuery,
   useCancelEventMutation,
   useGetEventSeriesQuery,
   useDownloadExportQuery,

@@ -531,9 +531,6 @@ def upgrade() -> None:
         ),
     )
     op.create_index(
-        op.f("ix_sepa_mandates_accepted_by"), "sepa_mandates", ["accepted_by"], unique=False
-    )
-    op.create_index(
         op.f("ix_sepa_mandates_last_used_on"), "sepa_mandates", ["last_used_on"], unique=False
     )
     op.create_table(
@@ -1189,7 +1186,6 @@ def upgrade() -> None:
             name=op.f("uq_bookings_membership_id_idempotency_key"),
         ),
     )
-    op.create_index(op.f("ix_bookings_booked_by"), "bookings", ["booked_by"], unique=False)
     op.create_index(
         op.f("ix_bookings_entitlement_id"), "bookings", ["entitlement_id"], unique=False
     )
@@ -1262,9 +1258,6 @@ def upgrade() -> None:
             "idempotency_key",
             name=op.f("uq_client_actions_membership_id_idempotency_key"),
         ),
-    )
-    op.create_index(
-        op.f("ix_client_actions_actor_id"), "client_actions", ["actor_id"], unique=False
     )
     op.create_index(
         op.f("ix_client_actions_entitlement_id"), "client_actions", ["entitlement_id"], unique=False
@@ -1370,7 +1363,6 @@ def downgrade() -> None:
     op.drop_table("credit_expiry_notices")
     op.drop_index(op.f("ix_client_actions_subscription_id"), table_name="client_actions")
     op.drop_index(op.f("ix_client_actions_entitlement_id"), table_name="client_actions")
-    op.drop_index(op.f("ix_client_actions_actor_id"), table_name="client_actions")
     op.drop_table("client_actions")
     op.drop_index(
         "uq_bookings_live_per_client",
@@ -1383,7 +1375,6 @@ def downgrade() -> None:
         postgresql_include=["membership_id"],
     )
     op.drop_index(op.f("ix_bookings_entitlement_id"), table_name="bookings")
-    op.drop_index(op.f("ix_bookings_booked_by"), table_name="bookings")
     op.drop_table("bookings")
     op.drop_index(op.f("ix_withdrawals_studio_id_status"), table_name="withdrawals")
     op.drop_table("withdrawals")
@@ -1477,7 +1468,6 @@ def downgrade() -> None:
     )
     op.drop_table("subscriptions")
     op.drop_index(op.f("ix_sepa_mandates_last_used_on"), table_name="sepa_mandates")
-    op.drop_index(op.f("ix_sepa_mandates_accepted_by"), table_name="sepa_mandates")
     op.drop_table("sepa_mandates")
     op.drop_index(op.f("ix_event_series_studio_id"), table_name="event_series")
     op.drop_table("event_series")

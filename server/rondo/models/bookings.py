@@ -34,7 +34,7 @@ class Booking(Entity):
     event_id: Mapped[UUID] = mapped_column(ForeignKey("events.id"))
     membership_id: Mapped[UUID] = mapped_column(ForeignKey("memberships.id"))
     entitlement_id: Mapped[UUID | None] = mapped_column(ForeignKey("entitlements.id"), index=True)
-    booked_by: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    booked_by: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     status: Mapped[BookingStatus] = mapped_column(default=BookingStatus.BOOKED)
     complimentary: Mapped[bool] = mapped_column(default=False)
     # True while the booking counts in `credits_used`, also after a cancellation without refund.

@@ -28,7 +28,7 @@ class ClientAction(Entity):
     __table_args__ = (UniqueConstraint("membership_id", "idempotency_key"),)
 
     membership_id: Mapped[UUID] = mapped_column(ForeignKey("memberships.id"))
-    actor_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    actor_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     kind: Mapped[ClientActionKind]
     reason: Mapped[str] = mapped_column(default="")
     entitlement_id: Mapped[UUID | None] = mapped_column(ForeignKey("entitlements.id"), index=True)

@@ -51,7 +51,7 @@ class SepaMandate(BankAccount, Entity):
     creditor_identifier: Mapped[str]
     text_version: Mapped[int]
     text: Mapped[str]
-    accepted_by: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    accepted_by: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     accepted_at: Mapped[datetime]
     signed_on: Mapped[date]
     # The signature date, then the latest collection date.
