@@ -7,6 +7,7 @@ from pydantic.alias_generators import to_camel
 
 from rondo.context import Adapters, Context
 from rondo.discovery import import_submodules
+from rondo.routers import bookings, schedule
 from rondo.routers.body_limits import BodyLimitMiddleware
 from rondo.routers.error_handlers import register_error_handlers
 from rondo.routers.request_logging import RequestLoggingMiddleware
@@ -41,7 +42,9 @@ def create_api() -> FastAPI:
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(RequestLoggingMiddleware)
     register_error_handlers(app)
-    for module in import_submodules("rondo.routers"):
+    modules = import_submodules("rondo.routers")
+    # A request is matched against one router after another, so the two busiest come first.
+    for module in sorted(modules, key=lambda module: module not in (bookings, schedule)):
         if hasattr(module, "router"):
             app.include_router(module.router)
     return app
