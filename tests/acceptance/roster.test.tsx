@@ -47,6 +47,21 @@ async function listStatuses() {
   return entries.map((entry: any) => entry.status);
 }
 
+test('a client who is added while booking can be booked at once', async () => {
+  await openRoster();
+  await press('Book a client');
+  await typeText('Search clients', 'Zoe Adler');
+
+  await press('Add a client');
+  await screen.findByText('New client');
+  await press('Add client');
+  await press(/^Zoe Adler/);
+  await press(/^Complimentary/, 'radio');
+  await press('Confirm booking');
+
+  await waitFor(async () => expect(await listStatuses()).toEqual(['booked']));
+});
+
 test('acceptance check 6: booking a client into a full class is refused with "Class full"', async () => {
   await bookGuest('Anna Berg');
   await bookGuest('Ben Cole');

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -19,14 +19,18 @@ import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useIdempotencyKey } from '@/hooks/useIdempotencyKey';
 import { useToast } from '@/hooks/useToast';
 import { useAddClientMutation } from '@/services/api/generated';
+import { goBack } from '@/utils/navigation';
+
+type Parameters = { name?: string; origin?: 'book-client' };
 
 export default function AddClientScreen() {
   const { t } = useTranslation();
+  const { name = '', origin } = useLocalSearchParams<Parameters>();
   const showToast = useToast();
   const sendWithKey = useIdempotencyKey();
   const [addClient] = useAddClientMutation();
   const [sendInvitation, setSendInvitation] = useState(true);
-  const form = useForm<ClientValues>({ defaultValues: { name: '', email: '', phone: '' } });
+  const form = useForm<ClientValues>({ defaultValues: { name, email: '', phone: '' } });
   const hasEmail = useWatch({ control: form.control, name: 'email' }).trim() !== '';
   const markSaved = useDiscardPrompt(form.formState.isDirty);
 
@@ -37,7 +41,8 @@ export default function AddClientScreen() {
     );
     markSaved();
     showToast(t('clients.form.added', { name: client.name }));
-    router.replace(`/client/${client.id}`);
+    if (origin === 'book-client') goBack();
+    else router.replace(`/client/${client.id}`);
   });
 
   return (

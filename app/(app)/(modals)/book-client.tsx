@@ -41,6 +41,12 @@ export default function BookClientScreen() {
   const event = eventQuery.currentData;
   const isWalkIn = event !== undefined && now >= new Date(event.startAt);
 
+  function openClientForm() {
+    // The search also takes an e-mail address or a phone number.
+    const name = /[@\d]/.test(search) ? '' : search;
+    router.push({ pathname: '/add-client', params: { name, origin: 'book-client' } });
+  }
+
   const emptyState = (
     <EmptyState
       icon={search ? 'search' : 'users'}
@@ -50,7 +56,7 @@ export default function BookClientScreen() {
         <WriteButton
           icon="user-plus"
           label={t('planning.book.addClient')}
-          onPress={() => router.push('/add-client')}
+          onPress={openClientForm}
         />
       }
     />
