@@ -40,10 +40,13 @@ export function ClientOverview({ client, onEdit, onShowPurchases }: Props) {
       )}
       {!client.hasAccount && <InvitationNotice client={client} onEdit={onEdit} />}
       <View className="flex-row gap-2.5">
+        {/* `creditsLeft` excludes the classes of a subscription. */}
         <StatTile
           isCentered
-          value={`${client.creditsLeft}`}
-          label={t('clients.page.creditsLeft')}
+          value={client.hasUnlimitedCredits ? '∞' : `${client.creditsLeft}`}
+          label={t(
+            client.subscriptionName ? 'clients.page.extraCredits' : 'clients.page.creditsLeft',
+          )}
         />
         <StatTile isCentered value={`${client.attendedCount}`} label={t('clients.page.attended')} />
         <StatTile isCentered value={`${client.noShowCount}`} label={t('clients.page.noShows')} />

@@ -37,7 +37,7 @@ function listCaptionParts({ event, now }: Props, t: TFunction) {
     event.location,
     event.seriesId && t('planning.card.repeats'),
   ];
-  return parts.some(Boolean) ? parts : [event.categoryName];
+  return parts.some(Boolean) ? parts : [t('booking.spots.left', { count: event.spotsLeft })];
 }
 
 export const PlanningClassCard = memo(function PlanningClassCard({ event, now }: Props) {
