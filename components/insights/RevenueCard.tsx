@@ -21,6 +21,7 @@ export function RevenueCard({ insights, period }: Props) {
   const selectedBucket = selectedIndex === null ? undefined : buckets[selectedIndex];
   const highlightedIndex = selectedIndex ?? buckets.length - 1;
   const maxCents = Math.max(1, ...buckets.map(({ amountCents }) => amountCents));
+  const hasRevenue = buckets.some(({ amountCents }) => amountCents !== 0);
   const nameBucket = (day: string) => formatDate(day, period === 'year' ? 'monthAndYear' : 'full');
 
   return (
@@ -74,6 +75,16 @@ export function RevenueCard({ insights, period }: Props) {
             )}
           </Pressable>
         ))}
+        {!hasRevenue && (
+          <View
+            className="absolute inset-x-4 top-0 justify-center"
+            style={{ height: CHART_HEIGHT, pointerEvents: 'none' }}
+          >
+            <AppText color="textMuted" className="text-center">
+              {t('insights.noRevenue')}
+            </AppText>
+          </View>
+        )}
       </View>
       {period === 'month' && (
         <View className="-mt-1.5 flex-row justify-between">

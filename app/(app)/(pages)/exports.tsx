@@ -78,9 +78,9 @@ export default function ExportsScreen() {
                 />
               ))}
             </View>
-            <View className="flex-row gap-3">
+            <View className="flex-row flex-wrap gap-3">
               <DateTimeField
-                className="flex-1"
+                className="grow basis-[150px]"
                 mode="date"
                 label={t('insights.exports.from')}
                 value={from}
@@ -88,7 +88,7 @@ export default function ExportsScreen() {
                 onChange={(day) => setRange({ from: day, to })}
               />
               <DateTimeField
-                className="flex-1"
+                className="grow basis-[150px]"
                 mode="date"
                 label={t('insights.exports.to')}
                 value={to}

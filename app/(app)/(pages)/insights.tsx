@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AttentionRows } from '@/components/insights/AttentionRows';
 import { ClassStatisticsRows } from '@/components/insights/ClassStatisticsRows';
+import { InsightsSkeleton } from '@/components/insights/InsightsSkeleton';
 import { RevenueCard } from '@/components/insights/RevenueCard';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
@@ -51,7 +52,7 @@ export default function InsightsScreen() {
 
   return (
     <Screen header={header}>
-      <QueryState query={insightsQuery}>
+      <QueryState query={insightsQuery} skeleton={<InsightsSkeleton />}>
         {(insights) => (
           <ScrollBody>
             <RevenueCard key={period} insights={insights} period={period} />

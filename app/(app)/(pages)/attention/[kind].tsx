@@ -32,6 +32,11 @@ export default function AttentionListScreen() {
             keyExtractor={({ id }) => id}
             onEndReached={list.loadMore}
             isLoadingMore={list.isLoadingMore}
+            header={
+              items.length > 0 && (
+                <AppText color="textMuted">{t(`insights.lists.${kind}.hint`)}</AppText>
+              )
+            }
             empty={
               <EmptyState
                 icon="check"
