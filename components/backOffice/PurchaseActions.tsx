@@ -25,6 +25,9 @@ export function PurchaseActions({ purchase }: { purchase: PurchaseResponse }) {
   const openMessage = t(
     isCoach ? 'backOffice.withdrawal.openForCoach' : 'backOffice.withdrawal.openForClient',
   );
+  const declinedMessage = t(
+    isCoach ? 'backOffice.withdrawal.declinedForCoach' : 'backOffice.withdrawal.declined',
+  );
 
   return (
     <>
@@ -34,9 +37,7 @@ export function PurchaseActions({ purchase }: { purchase: PurchaseResponse }) {
           title={t('backOffice.withdrawal.requested', {
             date: formatDate(options.withdrawalRequestedAt),
           })}
-          message={
-            options.withdrawalStatus === 'open' ? openMessage : t('backOffice.withdrawal.declined')
-          }
+          message={options.withdrawalStatus === 'open' ? openMessage : declinedMessage}
         />
       )}
       {options.withdrawBy && <WithdrawalRow purchase={purchase} deadline={options.withdrawBy} />}

@@ -34,7 +34,9 @@ export function RefundForm({ purchase, preview, isWithdrawal, onSaved }: Props) 
   const [method, setMethod] = useState(preview.methods[0]);
   const [endsSubscription, setEndsSubscription] = useState(isWithdrawal);
   const isUncollected = method === 'uncollected';
-  const form = useForm({ defaultValues: { reason: '' } });
+  const form = useForm({
+    defaultValues: { reason: isWithdrawal ? t('backOffice.withdrawal.refundReason') : '' },
+  });
   const [submit] = useFormSubmit(form, async ({ reason }) => {
     const refundRequest = { method, reason, endsSubscription };
     const { status } = await refundPurchase({ purchaseId: purchase.id, refundRequest }).unwrap();

@@ -32,8 +32,10 @@ export default function PurchaseDetailScreen() {
           <ScrollBody>
             <PurchaseNotice purchase={purchase} />
             <PurchaseSummary purchase={purchase} />
+            {/* A coach opens a purchase to act on it, a client to look something up. */}
+            {!isClient && <PurchaseActions purchase={purchase} />}
             <PurchaseLinks purchase={purchase} />
-            <PurchaseActions purchase={purchase} />
+            {isClient && <PurchaseActions purchase={purchase} />}
             {purchase.receiptId && <ReceiptList purchaseId={purchase.id} />}
           </ScrollBody>
         )}
