@@ -6,6 +6,7 @@ import { FormBody, ScrollBody } from '@/components/layout/ScrollBody';
 import { EMPTY_BANK_VALUES } from '@/components/sepa/BankFields';
 import { MandateFields, type MandateValues } from '@/components/sepa/MandateFields';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { FormSkeleton } from '@/components/ui/FormSkeleton';
 import { QueryState } from '@/components/ui/QueryState';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useAccount, useStudio } from '@/hooks/useAccount';
@@ -61,7 +62,7 @@ export default function AddBankAccountScreen() {
           />
         </ScrollBody>
       ) : (
-        <QueryState query={query}>
+        <QueryState query={query} skeleton={<FormSkeleton />}>
           {(offer) => (
             <FormBody>
               <FormProvider {...form}>

@@ -6,6 +6,7 @@ import { NoCategories } from '@/components/categories/NoCategories';
 import { ClassForm } from '@/components/classEditor/ClassForm';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
+import { FormSkeleton } from '@/components/ui/FormSkeleton';
 import { QueryState } from '@/components/ui/QueryState';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useEventWithSeries } from '@/hooks/planning/useEventWithSeries';
@@ -53,7 +54,7 @@ export default function ClassEditorScreen() {
   }
   return (
     <Screen header={<ScreenHeader title={title} />}>
-      <QueryState query={query}>
+      <QueryState query={query} skeleton={<FormSkeleton />}>
         {() => (
           <ScrollBody>
             <NoCategories onCreate={() => setIsSheetOpen(true)} />

@@ -5,6 +5,7 @@ import { Screen } from '@/components/layout/Screen';
 import { FormBody } from '@/components/layout/ScrollBody';
 import { EMPTY_BANK_VALUES } from '@/components/sepa/BankFields';
 import { CreditorFields, type CreditorValues } from '@/components/sepa/CreditorFields';
+import { FormSkeleton } from '@/components/ui/FormSkeleton';
 import { QueryState } from '@/components/ui/QueryState';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useStudio } from '@/hooks/useAccount';
@@ -56,7 +57,7 @@ export default function DirectDebitSetupScreen() {
         query.currentData && <WriteButton label={t('common.actions.save')} onPress={submitForm} />
       }
     >
-      <QueryState query={query}>
+      <QueryState query={query} skeleton={<FormSkeleton />}>
         {(setup) => (
           <FormBody>
             <FormProvider {...form}>
