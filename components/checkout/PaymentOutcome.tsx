@@ -6,6 +6,7 @@ import Animated, { ZoomIn } from 'react-native-reanimated';
 import { getPurchaseState } from '@/components/shop/purchaseState';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
+import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
 import { tones } from '@/components/ui/tones';
 import { usePaymentTexts } from '@/hooks/shop/usePaymentTexts';
 import { useColors } from '@/hooks/useColors';
@@ -68,6 +69,21 @@ export function PaymentOutcome({ purchase }: { purchase: PurchaseResponse }) {
       <AppText color="textMuted" className="text-center">
         {lines.filter(Boolean).join('\n')}
       </AppText>
+    </View>
+  );
+}
+
+export function PaymentOutcomeSkeleton() {
+  return (
+    <View className="grow justify-center">
+      <Skeleton>
+        <View className="items-center gap-3 pb-3">
+          <View className="h-24 w-24 rounded-full bg-divider" />
+          <SkeletonBlock className="h-6 w-1/2" />
+          <SkeletonBlock className="h-3 w-3/5" />
+        </View>
+        <SkeletonBlock className="h-40" />
+      </Skeleton>
     </View>
   );
 }

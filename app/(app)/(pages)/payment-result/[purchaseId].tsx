@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { PaymentOutcome } from '@/components/checkout/PaymentOutcome';
+import { PaymentOutcome, PaymentOutcomeSkeleton } from '@/components/checkout/PaymentOutcome';
 import { ResultActions } from '@/components/checkout/ResultActions';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
@@ -24,7 +24,7 @@ export default function PaymentResultScreen() {
       header={<View style={{ height: top }} />}
       footer={<ResultActions purchase={query.currentData} eventId={eventId} />}
     >
-      <QueryState query={query}>
+      <QueryState query={query} skeleton={<PaymentOutcomeSkeleton />}>
         {(purchase) => (
           <ScrollBody>
             <View className="grow justify-center gap-3">
