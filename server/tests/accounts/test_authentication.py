@@ -28,6 +28,7 @@ async def test_sign_up_returns_a_token_for_the_new_user(api):
         "locale": "fr",
         "photoUrl": None,
         "isEmailVerified": False,
+        "createdAt": "2027-01-11T08:00:00Z",
     }
 
 

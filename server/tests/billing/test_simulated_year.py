@@ -61,7 +61,7 @@ async def test_invariants_hold_through_a_simulated_year(billing, factory, coach,
     await studio.open_studio()
     year_end = factory.now + timedelta(days=365)
 
-    # Random ids break ties between rows, so a seed does not fix which actions succeed by when.
+    # Continues past the year until every action has succeeded, so coverage needs no lucky seed.
     while factory.now < year_end or studio.list_unexercised_actions():
         assert factory.now < year_end + MAX_OVERRUN, studio.list_unexercised_actions()
         for _ in range(ACTIONS_PER_JUMP):

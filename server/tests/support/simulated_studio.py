@@ -7,6 +7,7 @@ from random import Random
 from dev.fake_card_processor import Outcome
 from dev.jobs import run_due_jobs
 from rondo.models.products import BillingPeriod
+from rondo.models.sepa import DirectDebit
 from rondo.services.dates import get_local_date
 from tests.support.billing import read_json
 from tests.support.sepa import CREDITOR, MANDATE
@@ -172,8 +173,15 @@ class SimulatedStudio:
             return response
         batch_id = response.json()["id"]
         debits = await self.billing.list_items(f"/sepa/debits?batchId={batch_id}", actor=self.coach)
-        self.debits += sorted(debits, key=describe_item)
+        # Periods that are billed together have debits that differ only by their purchase.
+        sort_keys = {debit["id"]: await self.describe_purchase(debit) for debit in debits}
+        self.debits += sorted(debits, key=lambda debit: sort_keys[debit["id"]])
         return await self.send_request(self.coach, "POST", f"/sepa/batches/{batch_id}/mark-sent")
+
+    async def describe_purchase(self, debit):
+        (row,) = await self.factory.list_rows(DirectDebit, DirectDebit.id == debit["id"])
+        path = f"/purchases/{row.purchase_id}"
+        return describe_item(read_json(await self.send_request(self.coach, "GET", path)))
 
     async def return_debit(self, _client):
         if not self.debits:

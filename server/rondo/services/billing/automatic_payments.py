@@ -84,7 +84,8 @@ async def renew_subscription(context: Context, subscription_id: UUID) -> None:
 
 
 async def find_due_retry_ids(transaction: Transaction) -> list[UUID]:
-    statement = select(Purchase.id).join(Studio).where(IS_RETRYABLE)
+    """Earlier periods come first, since a subscription has one retry pending at a time."""
+    statement = select(Purchase.id).join(Studio).where(IS_RETRYABLE).order_by(Purchase.period_index)
     return await find_ids_due_today(transaction, statement, Purchase.next_retry_on)
 
 
