@@ -11,6 +11,7 @@ SELECT_ALL_ROWS = " UNION ALL ".join(
     for table in TABLES
     if table.name != "rate_limit_counters"
 )
+VACUUM_TABLES = f"VACUUM (TRUNCATE false) {', '.join(table.name for table in TABLES)}"
 
 
 async def execute_statements(context, statements):
@@ -37,6 +38,9 @@ async def restore_snapshot(context):
         for table in TABLES
     ]
     await execute_statements(context, deletions + insertions)
+    # Hundreds of restores would otherwise leave dead rows that slow down every later test.
+    async with context.autocommit_engine.connect() as connection:
+        await connection.execute(text(VACUUM_TABLES))
 
 
 async def dump_rows(context):
