@@ -1,4 +1,6 @@
+import { addDays } from '@/utils/days';
 import type { ApiClient } from '../../support/apiServer';
+import { createBuyer, SUBSCRIPTION } from '../isolatedAccounts';
 import type { ScreenCase } from '../screenCase';
 
 async function findOwnSubscriptionId(api: ApiClient): Promise<string> {
@@ -15,15 +17,28 @@ const getOwnPath = (prefix: string) => async (api: ApiClient) =>
 const getCoachPath = (prefix: string) => async (api: ApiClient) =>
   prefix + (await findCamilleSubscriptionId(api));
 
-/** A second subscription, so that the cases that show Camille's first one are unaffected. */
-async function createCancellingSubscription(api: ApiClient): Promise<string> {
-  const hasCommitment = (item: { minCommitmentPeriods: number }) => item.minCommitmentPeriods > 1;
-  const { id: productId } = (await api.get('/products')).items.find(hasCommitment);
-  const { id } =
-    (await api.get('/me/subscriptions')).items.find(hasCommitment) ??
-    (await api.post('/billing/subscriptions', { productId }));
-  await api.post(`/billing/subscriptions/${id}/cancel`);
-  return `/subscriptions/${id}`;
+async function createCancellingSubscriber(api: ApiClient): Promise<string> {
+  const { client } = await createBuyer(api, SUBSCRIPTION);
+  await client.api.post(`/billing/subscriptions/${await findOwnSubscriptionId(client.api)}/cancel`);
+  return client.email;
+}
+
+async function createEndedSubscriber(api: ApiClient): Promise<string> {
+  const { coach, client } = await createBuyer(api, SUBSCRIPTION);
+  const [purchase] = (await client.api.get('/me/purchases')).items;
+  await coach.api.post(`/purchases/${purchase.id}/refund`, {
+    reason: 'Moved away',
+    endsSubscription: true,
+  });
+  return client.email;
+}
+
+async function createPausedSubscriber(api: ApiClient): Promise<string> {
+  const { client } = await createBuyer(api, SUBSCRIPTION);
+  const path = `/billing/subscriptions/${await findOwnSubscriptionId(client.api)}`;
+  const { today } = await client.api.get(path);
+  await client.api.post(`${path}/pauses`, { firstDay: today, lastDay: addDays(today, 13) });
+  return client.email;
 }
 
 export const screenCases: ScreenCase[] = [
@@ -40,13 +55,35 @@ export const screenCases: ScreenCase[] = [
     account: 'client',
     path: getOwnPath('/subscription-method?subscriptionId='),
   },
-  { name: 'subscription-overdue', account: 'overdueClient', path: getOwnPath('/subscriptions/') },
+  {
+    name: 'subscription-overdue',
+    account: 'overdueClient',
+    path: getOwnPath('/subscriptions/'),
+    isStatic: true,
+  },
   {
     name: 'subscription-pay-now',
     account: 'overdueClient',
     path: getOwnPath('/pay-subscription?subscriptionId='),
   },
-  { name: 'subscription-cancelling', account: 'client', path: createCancellingSubscription },
+  {
+    name: 'subscription-cancelling',
+    account: createCancellingSubscriber,
+    path: getOwnPath('/subscriptions/'),
+    isStatic: true,
+  },
+  {
+    name: 'subscription-paused',
+    account: createPausedSubscriber,
+    path: getOwnPath('/subscriptions/'),
+    isStatic: true,
+  },
+  {
+    name: 'subscription-ended',
+    account: createEndedSubscriber,
+    path: getOwnPath('/subscriptions/'),
+    isStatic: true,
+  },
   {
     name: 'dev-panel',
     account: 'client',
@@ -59,7 +96,12 @@ export const screenCases: ScreenCase[] = [
       await page.getByRole('button', { name: 'Read the outbox' }).click();
     },
   },
-  { name: 'subscription-coach', account: 'coach', path: getCoachPath('/subscriptions/') },
+  {
+    name: 'subscription-coach',
+    account: 'coach',
+    path: getCoachPath('/subscriptions/'),
+    isStatic: true,
+  },
   {
     name: 'subscription-pause',
     account: 'coach',

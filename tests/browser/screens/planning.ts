@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { Page } from 'playwright-core';
-import type { EventResponse } from '@/services/api/generated';
+import type { ClosureResponse, EventResponse } from '@/services/api/generated';
 import { addDays } from '@/utils/days';
 import type { ApiClient } from '../../support/apiServer';
 import type { ScreenCase } from '../screenCase';
@@ -21,6 +21,14 @@ async function getRosterPath(api: ApiClient) {
 
 async function getBookClientPath(api: ApiClient) {
   return `/book-client?eventId=${(await findOpenEvent(api)).id}`;
+}
+
+async function ensureClosure(api: ApiClient): Promise<ClosureResponse> {
+  const [closure] = (await api.get('/closures')).items;
+  if (closure) return closure;
+  const firstDay = addDays((await findOpenEvent(api)).startAt.slice(0, 10), 60);
+  await api.post('/closures', { firstDay, lastDay: addDays(firstDay, 6), reason: 'Spring break' });
+  return (await api.get('/closures')).items[0];
 }
 
 function pressButton(page: Page, name: string | RegExp) {
@@ -74,6 +82,11 @@ const coachCases: Omit<ScreenCase, 'account'>[] = [
       await page.mouse.wheel(0, 2000);
     },
   },
+  {
+    name: 'roster-empty',
+    path: async (api) => `/roster/${(await findEvent(api, (event) => !event.bookedCount)).id}`,
+    isStatic: true,
+  },
   { name: 'roster-entry', path: getRosterPath, prepare: openFirstEntry },
   {
     name: 'roster-cancel-booking',
@@ -114,13 +127,14 @@ const coachCases: Omit<ScreenCase, 'account'>[] = [
   {
     name: 'close-studio',
     async path(api) {
-      const day = (await findOpenEvent(api)).startAt.slice(0, 10);
-      if ((await api.get('/closures')).items.length === 0) {
-        const days = { firstDay: addDays(day, 60), lastDay: addDays(day, 66) };
-        await api.post('/closures', { ...days, reason: 'Spring break' });
-      }
-      return `/close-studio?day=${day}`;
+      await ensureClosure(api);
+      return `/close-studio?day=${(await findOpenEvent(api)).startAt.slice(0, 10)}`;
     },
+  },
+  {
+    name: 'planning-closed',
+    path: async (api) => `/planning?day=${(await ensureClosure(api)).firstDay}`,
+    isStatic: true,
   },
 ];
 

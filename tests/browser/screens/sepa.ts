@@ -27,6 +27,13 @@ async function getUnsentBatchPath(api: ApiClient) {
   return `/direct-debits/batches/${batch.id}`;
 }
 
+async function getSentBatchPath(api: ApiClient) {
+  const unsentBatch = await findBatch(api, ({ status }) => status === 'unsent');
+  if (unsentBatch) await api.post(`/sepa/batches/${unsentBatch.id}/mark-sent`);
+  const batch = await findBatch(api, ({ status, isSettled }) => status === 'sent' && !isSettled);
+  return `/direct-debits/batches/${batch!.id}`;
+}
+
 async function getImportPath(api: ApiClient) {
   await getSettledBatchPath(api);
   return '/direct-debits/import-returns';
@@ -115,5 +122,6 @@ export const screenCases: ScreenCase[] = [
     },
   },
   // Last, because the batch takes the debits that the cases above show as ready.
-  { name: 'batch-unsent', account: 'coach', path: getUnsentBatchPath },
+  { name: 'batch-unsent', account: 'coach', path: getUnsentBatchPath, isStatic: true },
+  { name: 'batch-sent', account: 'coach', path: getSentBatchPath, isStatic: true },
 ];
