@@ -146,3 +146,18 @@ async def test_invalid_range_names_its_field(
     response = await billing.post_pause(subscription, first_day, last_day)
 
     assert response.json()["fields"] == expected_fields
+
+
+@pytest.mark.parametrize(("today", "expected_status"), [("2027-02-04", 200), ("2027-02-05", 409)])
+async def test_resuming_is_refused_when_only_the_pause_gave_enough_notice(
+    billing, today, expected_status
+):
+    subscription = await billing.subscribe(cancel_notice_days=7, allows_client_pause=True)
+    billing.set_date(today)
+    paused = read_json(await billing.post_pause(subscription, "2027-02-06", "2027-02-20"))
+    await billing.post_action(subscription, "cancel")
+
+    suffix = f"/pauses/{paused['pauses'][0]['id']}"
+    response = await billing.call_subscription("DELETE", subscription, suffix)
+
+    assert response.status_code == expected_status

@@ -12,14 +12,19 @@ from rondo.services.billing.management import (
     log_coach_action,
 )
 from rondo.services.billing.notices import notify_client, notify_coach
-from rondo.services.billing.periods import BillingCalendar, DayRange, move_end_date
+from rondo.services.billing.periods import (
+    BillingCalendar,
+    DayRange,
+    count_periods_until_end,
+    move_end_date,
+)
 from rondo.services.billing.realignment import plan_realignment, realign_subscription
 from rondo.services.billing.subscription_state import (
     check_no_unknown_charge,
     check_not_ended,
     load_calendar,
 )
-from rondo.services.dates import ONE_DAY
+from rondo.services.dates import ONE_DAY, get_local_date
 
 MAX_PAUSE_LENGTH = timedelta(days=180)
 MAX_PAUSE_LEAD_TIME = timedelta(days=365)
@@ -119,8 +124,30 @@ async def remove_pause(
         pause.last_day = managed.today - ONE_DAY
     else:
         await transaction.session.delete(pause)
-    await apply_calendar(transaction, managed, await load_calendar(transaction, subscription))
+    calendar = await load_calendar(transaction, subscription)
+    check_notice_holds(managed, calendar)
+    await apply_calendar(transaction, managed, calendar)
     await notify_client(transaction, subscription, "pause_removed")
+
+
+def check_notice_holds(managed: ManagedSubscription, calendar: BillingCalendar) -> None:
+    """A client who gave enough notice only thanks to a pause cannot then take the pause back."""
+    subscription = managed.subscription
+    requested_at = subscription.cancel_requested_at
+    ends_on = move_end_date(subscription.ends_on, managed.calendar, calendar)
+    if managed.caller.is_coach or subscription.is_ended_by_coach or not (requested_at and ends_on):
+        return
+    timezone = managed.caller.get_studio(subscription.studio_id).timezone
+    requested_on = get_local_date(requested_at, timezone)
+    required_period_count = count_periods_until_end(
+        calendar,
+        today=requested_on,
+        billed_period_count=0,
+        min_commitment_periods=0,
+        cancel_notice_days=subscription.cancel_notice_days,
+    )
+    if ends_on < calendar.get_billing_date(required_period_count):
+        raise ConflictError("resume_shortens_notice", "Without the pause, the notice was missed")
 
 
 async def apply_calendar(
