@@ -82,7 +82,7 @@ async function interceptRequests(
 }
 
 async function waitUntilSettled(page: Page, variant: Variant) {
-  await page.locator('#root [role=button]').first().waitFor({ state: 'attached' });
+  await page.locator('#root :is([role=button], [role=tab])').first().waitFor({ state: 'attached' });
   const spinner = page.locator('[role=progressbar]:not([aria-valuenow])').first();
   if (variant !== 'loading') {
     await page.waitForLoadState('networkidle');
