@@ -7,6 +7,7 @@ import { PurchaseBlockButton } from '@/components/shop/PurchaseBlockButton';
 import { QueryState } from '@/components/ui/QueryState';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { useCheckout } from '@/hooks/shop/useCheckout';
+import { getErrorCode } from '@/services/api/errors';
 import type { ProductResponse } from '@/services/api/generated';
 import { CheckoutButton } from './CheckoutButton';
 import { OrderSummary } from './OrderSummary';
@@ -19,8 +20,9 @@ export function CheckoutForm({ header, product, eventId }: Props) {
   const { t } = useTranslation();
   const checkout = useCheckout(product, eventId);
   const { payment } = checkout;
-  // The payment in progress blocks the product too, and its own response decides what comes next.
-  const block = payment.isInProgress ? null : product.purchaseBlock;
+  // This screen's own payment blocks the product too, until the refetch that follows its decline.
+  const isOwnPayment = payment.isInProgress || getErrorCode(payment.error) === 'payment_declined';
+  const block = isOwnPayment ? null : product.purchaseBlock;
 
   return (
     <Screen

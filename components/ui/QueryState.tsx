@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { getErrorMessage } from '@/translation/errorMessages';
 import { Button } from './Button';
+import { ConnectionBanner } from './ConnectionBanner';
 import { EmptyState } from './EmptyState';
 import { Notice } from './Notice';
 import { DetailSkeleton } from './Skeleton';
@@ -27,13 +28,25 @@ function isResourceGone(error: unknown): boolean {
   return (error as { code?: string } | undefined)?.code === 'not_found';
 }
 
+// An outage has the screen's own banner. This is one request that fails while others succeed.
+function isServerFault(error: unknown): boolean {
+  return (error as { status?: number } | undefined)?.status === 500;
+}
+
 /** Shows cached data at once, a skeleton when there is none yet, or the cause of a failure. */
 export function QueryState<Data>(props: Props<Data>) {
   const { query, skeleton = <DetailSkeleton />, isInline, children } = props;
   const { t } = useTranslation();
 
   if (query.currentData !== undefined && !isResourceGone(query.error)) {
-    return children(query.currentData);
+    return (
+      <>
+        {isServerFault(query.error) && !isInline && (
+          <ConnectionBanner message={t('common.refreshFailed')} />
+        )}
+        {children(query.currentData)}
+      </>
+    );
   }
   if (!query.error) {
     return isInline ? (
