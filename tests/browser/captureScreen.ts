@@ -84,7 +84,12 @@ async function interceptRequests(
 async function waitUntilSettled(page: Page, variant: Variant) {
   await page.locator('#root :is([role=button], [role=tab])').first().waitFor({ state: 'attached' });
   const spinner = page.locator('[role=progressbar]:not([aria-valuenow])').first();
-  if (variant !== 'loading') {
+  // The button that opened a confirmation dialog stays busy until the dialog is answered.
+  const isConfirming = await page
+    .locator('body > :not(#root) [aria-modal=true]')
+    .first()
+    .isVisible();
+  if (variant !== 'loading' && !isConfirming) {
     await page.waitForLoadState('networkidle');
     await spinner.waitFor({ state: 'hidden' });
   }

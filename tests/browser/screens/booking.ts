@@ -34,7 +34,7 @@ async function arrangePendingBookings(api: ApiClient) {
 
 async function findWaitlistedClassPath(api: ApiClient) {
   await arrangePendingBookings(api);
-  return `/classes/${(await api.get('/me/waitlist')).items[0].eventId}`;
+  return `/classes/${(await api.get('/me/waitlist')).items[0].id}`;
 }
 
 async function findPastClassPath(api: ApiClient) {
