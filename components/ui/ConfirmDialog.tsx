@@ -51,7 +51,7 @@ function ConfirmDialog({ options, onAnswer }: DialogProps) {
         onAccessibilityEscape={() => onAnswer(false)}
         className="flex-1 items-center justify-center bg-scrim px-6 py-16"
       >
-        <View className="max-h-full w-full max-w-[400px] rounded-sheet bg-background">
+        <View className="max-h-full w-full max-w-[400px] rounded-sheet border border-divider bg-surface">
           <ScrollView contentContainerClassName="gap-2.5 p-6">
             <AppText role="heading" variant="heading">
               {options.title}

@@ -28,6 +28,11 @@ function isResourceGone(error: unknown): boolean {
   return (error as { code?: string } | undefined)?.code === 'not_found';
 }
 
+// The user types no id, so an id that the server cannot read came from a link.
+function isMalformedLink(error: unknown): boolean {
+  return Object.values((error as { fields?: object }).fields ?? {}).includes('uuid_parsing');
+}
+
 // An outage has the screen's own banner. This is one request that fails while others succeed.
 function isServerFault(error: unknown): boolean {
   return (error as { status?: number } | undefined)?.status === 500;
@@ -56,7 +61,9 @@ export function QueryState<Data>(props: Props<Data>) {
     );
   }
 
-  const message = getErrorMessage(query.error);
+  const message = isMalformedLink(query.error)
+    ? t('common.notFound.message')
+    : getErrorMessage(query.error);
   const retry = {
     label: t('common.actions.retry'),
     onPress: query.refetch,

@@ -101,14 +101,15 @@ async function waitUntilSettled(page: Page, variant: Variant) {
 
 export async function captureScreen(
   preview: Preview,
+  apiUrl: string,
   screenCase: ScreenCase,
   variant: Variant,
   outputPath: string,
 ) {
   const account = variant === 'empty' ? screenCase.emptyAccount : screenCase.account;
-  const { api, storage } = await signIn(preview.apiUrl, account, variant);
+  const { api, storage } = await signIn(apiUrl, account, variant);
   const { formatLocale, translation } = languages[variant === 'german' ? 'de' : 'en'];
-  const page = await preview.openPhone({
+  const page = await preview.openPhone(apiUrl, {
     storage: { ...storage, isDevPanelHidden: 'true' },
     locale: formatLocale,
     colorScheme: variant === 'dark' ? 'dark' : 'light',
@@ -120,7 +121,7 @@ export async function captureScreen(
   try {
     const devTools = await page.context().newCDPSession(page);
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
-    await interceptRequests(page, preview.apiUrl, variant, screenCase);
+    await interceptRequests(page, apiUrl, variant, screenCase);
     await page.goto(
       typeof screenCase.path === 'string' ? screenCase.path : await screenCase.path(api),
     );

@@ -2,11 +2,12 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import type { Page } from 'playwright-core';
-import { createApiClient } from '../support/apiServer';
+import { createApiClient, startApiServer, type ApiServer } from '../support/apiServer';
 import { startPreview, type Preview } from './preview';
 
 type Name = string | RegExp;
 
+let apiServer: ApiServer;
 let preview: Preview;
 let coachPhone: Page;
 let clientPhone: Page;
@@ -25,7 +26,7 @@ function readText(page: Page, text: Name) {
 }
 
 async function signUp(role: string, name: string, email: string) {
-  const page = await preview.openPhone();
+  const page = await preview.openPhone(apiServer.url);
   await page.goto('/');
   await press(page, 'Create an account');
   await page.getByRole('combobox', { name: 'Client or coach' }).selectOption({ label: role });
@@ -37,10 +38,10 @@ async function signUp(role: string, name: string, email: string) {
 }
 
 before(async () => {
-  preview = await startPreview({ isSeeded: false });
-  await createApiClient(preview.apiUrl).put('/dev/clock', { now: '2027-01-11T05:00:00Z' });
+  [apiServer, preview] = await Promise.all([startApiServer({ isSeeded: false }), startPreview()]);
+  await createApiClient(apiServer.url).put('/dev/clock', { now: '2027-01-11T05:00:00Z' });
 });
-after(() => preview.stop());
+after(() => Promise.all([preview.stop(), apiServer.stop()]));
 
 test('a coach signs up and publishes a class', async () => {
   coachPhone = await signUp('I’m a coach', 'Nora Weber', 'nora@example.com');

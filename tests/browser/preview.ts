@@ -1,16 +1,12 @@
 import type { Browser } from 'playwright-core';
 import { launchChromium } from '@/dev/scripts/launchChromium';
-import { startApiServer } from '../support/apiServer';
 import { findFreePort, startServerProcess } from '../support/processes';
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 
-/** PREVIEW_URL and PREVIEW_API_URL reuse the servers of a running `npm run dev`. */
-function findRunningServer(url: string | undefined) {
-  return url ? { url, stop: async () => {} } : undefined;
-}
-
 async function startWebServer() {
+  // PREVIEW_URL reuses the bundler of a running `npm run dev`.
+  if (process.env.PREVIEW_URL) return { url: process.env.PREVIEW_URL, stop: async () => {} };
   const port = await findFreePort();
   const url = `http://localhost:${port}`;
   const args = ['start', 'dev', '--localhost', '--no-dev', '--port', String(port)];
@@ -20,20 +16,19 @@ async function startWebServer() {
   return { url, stop };
 }
 
-/** Starts the dev API, the browser preview and Chromium. */
-export async function startPreview({ isSeeded }: { isSeeded: boolean }) {
-  const [apiServer, webServer, browser] = await Promise.all([
-    findRunningServer(process.env.PREVIEW_API_URL) ?? startApiServer({ isSeeded }),
-    findRunningServer(process.env.PREVIEW_URL) ?? startWebServer(),
-    launchChromium(),
-  ]);
+/** Starts the browser preview and Chromium. */
+export async function startPreview() {
+  const [webServer, browser] = await Promise.all([startWebServer(), launchChromium()]);
 
   /** Opens a phone-sized page whose localStorage starts with `storage`. */
-  async function openPhone({
-    storage = {},
-    ...options
-  }: Parameters<Browser['newContext']>[0] & { storage?: Record<string, string> } = {}) {
-    const entries = Object.entries({ apiUrl: apiServer.url, ...storage });
+  async function openPhone(
+    apiUrl: string,
+    {
+      storage = {},
+      ...options
+    }: Parameters<Browser['newContext']>[0] & { storage?: Record<string, string> } = {},
+  ) {
+    const entries = Object.entries({ apiUrl, ...storage });
     const context = await browser.newContext({
       baseURL: webServer.url,
       viewport: PHONE_VIEWPORT,
@@ -60,10 +55,10 @@ export async function startPreview({ isSeeded }: { isSeeded: boolean }) {
 
   async function stop() {
     await browser.close();
-    await Promise.all([apiServer.stop(), webServer.stop()]);
+    await webServer.stop();
   }
 
-  return { apiUrl: apiServer.url, openPhone, stop };
+  return { openPhone, stop };
 }
 
 export type Preview = Awaited<ReturnType<typeof startPreview>>;

@@ -62,3 +62,10 @@ async def test_declining_closes_the_withdrawal(api, coach, client, buy_pack):
     )
 
     assert await count_open_withdrawals(api, coach) == 0
+
+
+async def test_closed_studio_takes_no_withdrawal(api, coach, client, buy_pack):
+    purchase = await buy_pack()
+    await api.delete("/me", headers=coach.headers)
+
+    assert (await post_withdrawal(api, client, purchase)).json()["code"] == "withdrawal_unavailable"

@@ -22,13 +22,10 @@ async def build_purchase_options(
     purchase = await get_accessible_purchase(transaction, caller, purchase_id)
     withdrawal = await find_withdrawal(transaction, purchase_id)
     refund = await find_refund(transaction, purchase_id)
-    timezone = caller.get_studio(purchase.studio_id).timezone
     may_withdraw = not caller.is_coach and withdrawal is None
     may_refund = caller.is_coach and refund is None
     return PurchaseOptionsResponse(
-        withdraw_by=await find_withdrawal_deadline(transaction, purchase, timezone)
-        if may_withdraw
-        else None,
+        withdraw_by=await find_withdrawal_deadline(transaction, purchase) if may_withdraw else None,
         withdrawal_status=withdrawal.status if withdrawal else None,
         withdrawal_requested_at=withdrawal.requested_at if withdrawal else None,
         can_settle=caller.is_coach and is_uncollected(purchase),

@@ -8,6 +8,7 @@ from rondo.errors import ConflictError
 from rondo.models.client_actions import ClientActionKind
 from rondo.models.purchases import PaymentAttempt, PaymentKind, Purchase, PurchaseStatus
 from rondo.models.refunds import Withdrawal, WithdrawalStatus
+from rondo.models.studios import Studio
 from rondo.services.access import Caller
 from rondo.services.back_office.audit_log import log_purchase_action
 from rondo.services.back_office.refunds import find_refund, is_uncollected
@@ -26,16 +27,17 @@ async def find_withdrawal(transaction: Transaction, purchase_id: UUID) -> Withdr
     )
 
 
-async def find_withdrawal_deadline(
-    transaction: Transaction, purchase: Purchase, timezone: str
-) -> date | None:
-    """None once the period is over, and for a renewal, a desk sale or a free product."""
-    deadline = get_local_date(purchase.created_at, timezone) + WITHDRAWAL_PERIOD
+async def find_withdrawal_deadline(transaction: Transaction, purchase: Purchase) -> date | None:
+    """None after the period, and for a renewal, a desk sale, a free product or a closed studio."""
+    studio = await transaction.session.get_one(Studio, purchase.studio_id)
+    if studio.closed_at is not None:
+        return None
+    deadline = get_local_date(purchase.created_at, studio.timezone) + WITHDRAWAL_PERIOD
     is_granted = purchase.status is PurchaseStatus.PAID or is_uncollected(purchase)
     if (
         not is_granted
         or purchase.period_index
-        or get_local_date(transaction.now, timezone) > deadline
+        or get_local_date(transaction.now, studio.timezone) > deadline
     ):
         return None
     is_bought_in_app = exists().where(
@@ -53,8 +55,7 @@ async def request_withdrawal(transaction: Transaction, client: Caller, purchase_
     await transaction.session.refresh(purchase)
     if await find_withdrawal(transaction, purchase_id):
         return
-    timezone = client.get_studio(purchase.studio_id).timezone
-    if await find_withdrawal_deadline(transaction, purchase, timezone) is None:
+    if await find_withdrawal_deadline(transaction, purchase) is None:
         raise ConflictError("withdrawal_unavailable", "The purchase cannot be withdrawn from")
     transaction.session.add(
         Withdrawal(
