@@ -10,8 +10,11 @@ function listKeySignatures(resources: object, prefix = ''): string[] {
   });
 }
 
-test.each(Object.entries(languages))('%s has the keys and placeholders of English', (_, language) => {
-  const expected = listKeySignatures(languages.en.translation).sort();
+test.each(Object.entries(languages))(
+  '%s has the keys and placeholders of English',
+  (_, language) => {
+    const expected = listKeySignatures(languages.en.translation).sort();
 
-  expect(listKeySignatures(language.translation).sort()).toEqual(expected);
-});
+    expect(listKeySignatures(language.translation).sort()).toEqual(expected);
+  },
+);
