@@ -1,4 +1,4 @@
-/** Exports the production bundles, and fails if one holds a dev/ module or a test login. */
+/** Exports the production bundles, and fails if one holds a dev/ module or a test login, or lacks styles. */
 import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 import { TEST_ACCOUNTS, TEST_PASSWORD } from '../testAccounts';
@@ -27,6 +27,7 @@ function findProblems(platform: string): string[] {
     !source.includes('node_modules') && source.split('/').includes(name);
   return [
     ...(sources.some((source) => hasDirectory(source, 'app')) ? [] : ['has no route']),
+    ...(bundle.includes('--color-headercontrol') ? [] : ['has no compiled styles']),
     ...sources.filter((source) => hasDirectory(source, 'dev')).map((source) => `holds ${source}`),
     ...FORBIDDEN_TEXTS.filter((text) => bundle.includes(text)).map((text) => `holds "${text}"`),
     ...(hasBytecode && bundle.length > MAX_BYTECODE_BYTES

@@ -59,6 +59,14 @@ test('a coach signs up and publishes a class', async () => {
   assert.equal(await readText(coachPhone, /^\d+\/8$/), '0/8');
 });
 
+test('the theme reaches the page', async () => {
+  const tabBar = coachPhone.getByRole('tablist').last();
+
+  const color = await tabBar.evaluate((element) => getComputedStyle(element).backgroundColor);
+
+  assert.equal(color, 'rgb(255, 171, 102)');
+});
+
 test('the coach publishes a pack', async () => {
   await press(coachPhone, /Catalogue/, 'tab');
   await press(coachPhone, 'New product');

@@ -9,9 +9,10 @@ async function startWebServer() {
   if (process.env.PREVIEW_URL) return { url: process.env.PREVIEW_URL, stop: async () => {} };
   const port = await findFreePort();
   const url = `http://localhost:${port}`;
-  const args = ['start', 'dev', '--localhost', '--no-dev', '--port', String(port)];
+  // With --no-dev, the web page gets none of NativeWind's styles.
+  const args = ['start', 'dev', '--localhost', '--port', String(port)];
   const stop = await startServerProcess(url, 'node_modules/.bin/expo', args, {
-    env: { ...process.env, CI: '1', EXPO_OFFLINE: '1' },
+    env: { ...process.env, CI: '0', BROWSER: 'none', EXPO_OFFLINE: '1' },
   });
   return { url, stop };
 }
