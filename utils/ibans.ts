@@ -10,7 +10,7 @@ const NON_EEA_SEPA_COUNTRIES = 'AD AL CH GB GI MC MD ME MK RS SM VA'.split(' ');
 export type IbanErrorCode = 'iban_format' | 'iban_country' | 'iban_length' | 'iban_checksum';
 
 /** Drops the separators and the "IBAN" label that a pasted value may have. */
-export function normalizeIban(text: string): string {
+function normalizeIban(text: string): string {
   return text
     .toUpperCase()
     .replace(/[^A-Z0-9]/g, '')

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { Screen } from '@/components/layout/Screen';
-import { QueryState } from '@/components/ui/QueryState';
+import { getVisibleData, QueryState } from '@/components/ui/QueryState';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useGetSubscriptionQuery, type SubscriptionDetailResponse } from '@/services/api/generated';
-import { getErrorCode } from '@/services/api/errors';
 
 type Props = {
   subscriptionId: string;
@@ -16,8 +15,9 @@ type Props = {
 export function SubscriptionScreen({ subscriptionId, title, children }: Props) {
   const query = useGetSubscriptionQuery({ subscriptionId });
   const header = <ScreenHeader title={title} />;
-  if (query.currentData && getErrorCode(query.error) !== 'not_found') {
-    return children(query.currentData, header);
+  const subscription = getVisibleData(query);
+  if (subscription) {
+    return children(subscription, header);
   }
   return (
     <Screen header={header}>

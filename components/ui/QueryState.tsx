@@ -23,9 +23,9 @@ type Props<Data> = {
   children: (data: Data) => ReactNode;
 };
 
-// The server no longer shows this resource to the user, so its cached copy is not shown either.
-function isResourceGone(error: unknown): boolean {
-  return (error as { code?: string } | undefined)?.code === 'not_found';
+/** The cached data, unless the server no longer shows the resource to the user. */
+export function getVisibleData<Data>({ currentData, error }: QueryResult<Data>): Data | undefined {
+  return (error as { code?: string } | undefined)?.code === 'not_found' ? undefined : currentData;
 }
 
 // The user types no id, so an id that the server cannot read came from a link.
@@ -43,13 +43,14 @@ export function QueryState<Data>(props: Props<Data>) {
   const { query, skeleton = <DetailSkeleton />, isInline, children } = props;
   const { t } = useTranslation();
 
-  if (query.currentData !== undefined && !isResourceGone(query.error)) {
+  const data = getVisibleData(query);
+  if (data !== undefined) {
     return (
       <>
         {isServerFault(query.error) && !isInline && (
           <ConnectionBanner message={t('common.refreshFailed')} />
         )}
-        {children(query.currentData)}
+        {children(data)}
       </>
     );
   }

@@ -2,9 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { CheckoutForm } from '@/components/checkout/CheckoutForm';
 import { Screen } from '@/components/layout/Screen';
-import { QueryState } from '@/components/ui/QueryState';
+import { getVisibleData, QueryState } from '@/components/ui/QueryState';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { getErrorCode } from '@/services/api/errors';
 import { useGetProductQuery } from '@/services/api/generated';
 
 export default function CheckoutScreen() {
@@ -13,8 +12,9 @@ export default function CheckoutScreen() {
   const query = useGetProductQuery({ productId });
   const header = <ScreenHeader title={t('shop.checkout.title')} />;
 
-  if (query.currentData && getErrorCode(query.error) !== 'not_found') {
-    return <CheckoutForm header={header} product={query.currentData} eventId={eventId} />;
+  const product = getVisibleData(query);
+  if (product) {
+    return <CheckoutForm header={header} product={product} eventId={eventId} />;
   }
   return (
     <Screen header={header}>

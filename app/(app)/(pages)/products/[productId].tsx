@@ -9,11 +9,10 @@ import { ProductHeadline } from '@/components/shop/ProductHeadline';
 import { ProductTerms } from '@/components/shop/ProductTerms';
 import { PurchaseBlockButton } from '@/components/shop/PurchaseBlockButton';
 import { Notice } from '@/components/ui/Notice';
-import { QueryState } from '@/components/ui/QueryState';
+import { getVisibleData, QueryState } from '@/components/ui/QueryState';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { useAccount } from '@/hooks/useAccount';
-import { getErrorCode } from '@/services/api/errors';
 import { useGetProductQuery, type ProductResponse } from '@/services/api/generated';
 
 export default function ProductDetailScreen() {
@@ -21,7 +20,7 @@ export default function ProductDetailScreen() {
   const { productId, eventId } = useLocalSearchParams<{ productId: string; eventId?: string }>();
   const isCoach = useAccount().user.role === 'coach';
   const query = useGetProductQuery({ productId });
-  const shownProduct = getErrorCode(query.error) === 'not_found' ? undefined : query.currentData;
+  const shownProduct = getVisibleData(query);
 
   function renderAction({ purchaseBlock }: ProductResponse) {
     if (purchaseBlock) return <PurchaseBlockButton block={purchaseBlock} eventId={eventId} />;
